@@ -1,0 +1,55 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import type { DateInputProps } from '@/contexts/platformComponents';
+
+/** dayjs parses `YYYY-MM-DD` in local time, as the pickers display it; `new Date` would use UTC. */
+function createPickerProps({ value, maximumDate, onChange }: DateInputProps) {
+  return {
+    mode: 'date' as const,
+    value: dayjs(value).toDate(),
+    maximumDate: dayjs(maximumDate).endOf('day').toDate(),
+    onValueChange: (_event: unknown, date: Date) => onChange(dayjs(date).format('YYYY-MM-DD')),
+  };
+}
+
+function IosDateInput(props: DateInputProps) {
+  return (
+    <View style={styles.field}>
+      <DateTimePicker
+        {...createPickerProps(props)}
+        display="compact"
+        accessibilityLabel={props.accessibilityLabel}
+      />
+    </View>
+  );
+}
+
+function AndroidDateInput(props: DateInputProps) {
+  return (
+    <Pressable
+      accessibilityRole="button"
+      accessibilityLabel={props.accessibilityLabel}
+      accessibilityValue={{ text: props.displayText }}
+      onPress={() => DateTimePickerAndroid.open(createPickerProps(props))}
+      style={({ pressed }) => [styles.field, pressed && styles.pressed]}
+    >
+      <Text variant="body">{props.displayText}</Text>
+    </Pressable>
+  );
+}
+
+export const NativeDateInput = Platform.OS === 'ios' ? IosDateInput : AndroidDateInput;
+
+const styles = StyleSheet.create({
+  field: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 16,
+  },
+  pressed: { opacity: 0.6 },
+});

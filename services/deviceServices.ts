@@ -1,0 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { backupFiles } from './backupFiles';
+import { getDeviceLocale } from './deviceLocale';
+import { imageLibrary } from './imageLibrary';
+import { logoFiles } from './logoFiles';
+import { pdfExporter } from './pdfExporter';
+import type { Services } from './types';
+
+export function createDeviceServices(): Omit<Services, 'billing'> {
+  return {
+    storage: AsyncStorage,
+    locale: getDeviceLocale(),
+    pdfExporter,
+    imageLibrary,
+    logoFiles,
+    backupFiles,
+  };
+}
