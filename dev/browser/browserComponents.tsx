@@ -13,7 +13,7 @@ function ReportFrame({ html, accessibilityLabel }: ReportViewerProps) {
 
 function BrowserDateInput({ value, maximumDate, accessibilityLabel, onChange }: DateInputProps) {
   const { colors, scheme } = useTheme();
-  // Typing passes through empty and out-of-range dates, which the native pickers never report.
+  // Typing passes through empty values and years such as 0002, which `onChange` must not receive.
   const [draft, setDraft] = useState<string | null>(null);
 
   return (
@@ -25,8 +25,9 @@ function BrowserDateInput({ value, maximumDate, accessibilityLabel, onChange }: 
       min="1900-01-01"
       max={maximumDate}
       onChange={({ target }) => {
-        setDraft(target.validity.valid ? null : target.value);
-        if (target.validity.valid) {
+        const isComplete = !target.validity.valueMissing && !target.validity.rangeUnderflow;
+        setDraft(isComplete ? null : target.value);
+        if (isComplete) {
           onChange(target.value);
         }
       }}
