@@ -10,7 +10,8 @@ function rebasePath(_key, value) {
 module.exports = {
   ...JSON.parse(JSON.stringify(releaseConfig), rebasePath),
   platforms: [...releaseConfig.platforms, 'web'],
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  // The favicon alone is resolved against the working directory, so its path is absolute.
+  web: { output: 'single', favicon: path.resolve(__dirname, '../assets/favicon.png') },
   // Route types are generated from the repository root, which holds `app/`.
   experiments: { ...releaseConfig.experiments, typedRoutes: false },
 };
