@@ -1,0 +1,15 @@
+export const report = {
+  languageTag: 'en-US',
+  details: { site: 'Job site' },
+  schedule: { title: 'Schedule of work' },
+  materials: { intro: 'The main materials only. Their cost is already in the schedule of work.' },
+  advice: {
+    sameSchedule:
+      'Give each contractor the same schedule, so that you can compare them line by line.',
+  },
+  quotes: { needsReview: 'Its items were checked for another kind of project and need review.' },
+  quoteRequest: {
+    formTitle: 'To be completed by the contractor',
+    builderName: 'Contractor’s name',
+  },
+} as const;
