@@ -1,0 +1,32 @@
+import { buildMaterialGuide } from '@/domain/materials';
+import { getUnitSymbol } from '@/i18n/formatters';
+
+import { renderNote, renderSection } from '../elements';
+import type { Html } from '../html';
+import { renderTable } from '../table';
+import type { ReportContext } from '../types';
+
+export function renderMaterialGuide({ project, t, formatters }: ReportContext): Html {
+  return renderSection(t('report.materials.title'), [
+    renderTable({
+      className: 'materials',
+      titleLabel: t('report.materials.material'),
+      valueLabels: [
+        t('report.materials.unit'),
+        t('report.materials.quantityPerSizeUnit', { unit: getUnitSymbol(project.unit) }),
+        t('report.materials.quantity'),
+        t('report.materials.unitCost'),
+      ],
+      rows: buildMaterialGuide(project).map((material) => ({
+        title: material.name,
+        values: [
+          material.unit,
+          formatters.formatQuantity(material.quantityPerSizeUnit),
+          formatters.formatQuantity(material.quantity),
+          formatters.formatUnitCost(material.unitCost, project.snapshot.currency),
+        ],
+      })),
+    }),
+    renderNote(t('report.materials.intro')),
+  ]);
+}
