@@ -19,7 +19,20 @@ function renderTotal({ t, formatAmount }: ReportContext, clientTotal: number): H
   </div>`;
 }
 
-function renderSchedule({ t, formatAmount }: ReportContext, schedule: ClientSchedule): Html {
+function renderBasis({ project, t }: ReportContext): Html {
+  const { type } = getPriceSource(project);
+  // Only the UK baseline has a known tax treatment, and the business may not be VAT-registered.
+  const taxKey = type === 'baseline' ? 'vatIncluded' : 'taxUnconfirmed';
+  const sentences = [
+    t('report.client.notFixed'),
+    t(`report.client.priceSources.${type}`),
+    t(`report.client.${taxKey}`),
+  ];
+  return renderNote(sentences.join(' '));
+}
+
+function renderSchedule(context: ReportContext, schedule: ClientSchedule): Html {
+  const { t, formatAmount } = context;
   const table = renderTable({
     className: 'numbered',
     markerLabel: t('report.schedule.number'),
@@ -44,26 +57,13 @@ function renderSchedule({ t, formatAmount }: ReportContext, schedule: ClientSche
       },
     ],
   });
-  return renderSection(t('report.schedule.title'), table, { canSplit: true });
+  return renderSection(t('report.schedule.title'), [table, renderBasis(context)]);
 }
 
 function renderTerms({ business, t }: ReportContext): Html | null {
   if (!business?.terms) return null;
   const terms = html`<p class="terms">${renderUserText(business.terms)}</p>`;
   return renderSection(t('report.client.terms'), terms);
-}
-
-function renderBasis({ project, t }: ReportContext): Html {
-  const { type } = getPriceSource(project);
-  // Only the UK baseline has a known tax treatment, and the business may not be VAT-registered.
-  const taxKey = type === 'baseline' ? 'vatIncluded' : 'taxUnconfirmed';
-  return renderSection(
-    t('report.client.notes'),
-    html`<p>
-      ${t('report.client.notFixed')} ${t(`report.client.priceSources.${type}`)}
-      ${t(`report.client.${taxKey}`)}
-    </p>`,
-  );
 }
 
 /**
@@ -77,8 +77,7 @@ export function renderClientReport(context: ReportContext): HtmlContent {
     renderTitleBlock(context),
     renderTotal(context, schedule.clientTotal),
     renderSchedule(context, schedule),
-    renderScope(context),
-    renderBasis(context),
-    renderTerms(context),
+    // Short terms would leave a page of their own nearly empty.
+    html`<div class="unsplittable">${renderScope(context)} ${renderTerms(context)}</div>`,
   ];
 }

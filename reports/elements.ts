@@ -1,15 +1,7 @@
 import { html, type Html, type HtmlContent } from './html';
 
-/**
- * A section stays on one page where it fits, because WebKit neither repeats a table header nor
- * keeps a heading with what follows. `canSplit` is for content that would leave a large gap.
- */
-export function renderSection(
-  title: HtmlContent,
-  content: HtmlContent,
-  { canSplit = false } = {},
-): Html {
-  return html`<section class="${canSplit ? 'splittable' : 'unsplittable'}">
+export function renderSection(title: string, content: HtmlContent): Html {
+  return html`<section>
     <h2>${title}</h2>
     ${content}
   </section>`;

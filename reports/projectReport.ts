@@ -1,5 +1,3 @@
-import { getTaxBasis } from '@/domain/priceSource';
-
 import { renderList, renderSection } from './elements';
 import { html, type Html, type HtmlContent } from './html';
 import { renderClientTotals } from './sections/clientTotals';
@@ -31,20 +29,17 @@ function renderAdvice({ t }: ReportContext): Html {
 }
 
 export function renderProjectReport(context: ReportContext): HtmlContent {
-  const { project, isOwnCopy, t } = context;
-  const scopeNote = `${t(`taxBasis.${getTaxBasis(project)}`)} ${t('feesExcluded')}`;
-
+  const { isOwnCopy } = context;
   return [
     isOwnCopy && renderOwnCopyNotice(context),
     renderBusinessLetterhead(context) ?? renderAppLetterhead(context),
     renderTitleBlock(context),
     renderPlanningRange(context),
     renderCostSummary(context),
-    isOwnCopy && renderClientTotals(context),
-    renderScope(context, scopeNote),
+    renderScope(context),
     renderCostSchedule(context),
-    renderMaterialGuide(context),
-    isOwnCopy && renderQuoteComparison(context),
-    renderAdvice(context),
+    isOwnCopy && [renderClientTotals(context), renderQuoteComparison(context)],
+    // The advice is too short for a page of its own.
+    html`<div class="unsplittable">${renderMaterialGuide(context)} ${renderAdvice(context)}</div>`,
   ];
 }

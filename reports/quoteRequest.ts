@@ -43,7 +43,7 @@ function renderBlankSchedule({ project, t }: ReportContext): Html {
       { title: t('report.quoteRequest.total'), values: blankTotal, className: 'total' },
     ],
   });
-  return renderSection(t('report.schedule.title'), table, { canSplit: true });
+  return renderSection(t('report.schedule.title'), table);
 }
 
 function renderBuilderForm({ t }: ReportContext): Html {
@@ -73,7 +73,7 @@ export function renderQuoteRequest(context: ReportContext): HtmlContent {
     renderTitleBlock(context),
     html`<p class="callout">${intro}</p>`,
     renderScope(context, t('report.scope.size', { description: sizeDescription })),
-    renderBlankSchedule(context),
     renderBuilderForm(context),
+    renderBlankSchedule(context),
   ];
 }

@@ -93,7 +93,8 @@ export const report = {
     excludesTax: 'Excludes {{percent}} tax.',
     outlierAbove: 'More than 25% above the midpoint',
     outlierBelow: 'More than 25% below the midpoint',
-    cheapestChange: 'Quote {{asEntered}} looks cheapest, but like for like {{likeForLike}} is.',
+    cheapestChange:
+      'Quote {{asEntered}} looks cheapest, but quote {{likeForLike}} is cheapest like for like.',
     cheapestAmounts: 'It comes to {{lowerAmount}}, against {{higherAmount}}.',
     otherCurrency: 'Not compared, because they are not in {{currency}}',
   },
@@ -104,7 +105,6 @@ export const report = {
     contingency: 'Contingency',
     contingencyDescription: 'Set aside for work that cannot be foreseen.',
     terms: 'Terms',
-    notes: 'About this estimate',
     notFixed: 'This is an estimate for the scope described, not a fixed price.',
     priceSources: {
       baseline: 'It is based on typical UK prices.',

@@ -18,7 +18,7 @@ export function renderCostSchedule({ project, t, formatters, formatAmount }: Rep
   return renderSection(
     t('report.schedule.title'),
     renderTable({
-      className: 'numbered',
+      className: 'numbered schedule',
       markerLabel: t('report.schedule.number'),
       titleLabel: t('report.schedule.item'),
       valueLabels: [

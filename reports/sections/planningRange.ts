@@ -1,4 +1,9 @@
-import { calculateLocalRange, getPriceSource, isOutsideLocalRange } from '@/domain/priceSource';
+import {
+  calculateLocalRange,
+  getPriceSource,
+  getTaxBasis,
+  isOutsideLocalRange,
+} from '@/domain/priceSource';
 
 import { renderDefinition, renderNote, renderSection } from '../elements';
 import { html, type Html } from '../html';
@@ -36,6 +41,7 @@ export function renderPlanningRange(context: ReportContext): Html {
       </dl>
     </div>`,
     renderNote(t('report.range.source', { source })),
+    renderNote(`${t(`taxBasis.${getTaxBasis(project)}`)} ${t('feesExcluded')}`),
     renderLocalRange(context),
   ]);
 }

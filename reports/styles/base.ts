@@ -1,6 +1,8 @@
 import { COLORS, FONT_FAMILY, NARROW_SCREEN } from './tokens';
 
 // Spacing is always a top margin, because a trailing bottom margin can add a blank page.
+// A section stays on one page where it fits, because WebKit neither repeats a table header nor
+// keeps a heading with what follows it.
 export const BASE_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html {
@@ -22,7 +24,8 @@ li { margin-top: 0.15rem; }
 li::marker { color: ${COLORS.strongLine}; }
 section { margin-top: 1.7rem; }
 section > .note { margin-top: 0.6rem; break-before: avoid; }
-.unsplittable, .callout { break-inside: avoid; }
+section > .note + .note { margin-top: 0; }
+section, .unsplittable, .callout { break-inside: avoid; }
 .user-text { white-space: pre-wrap; word-break: break-word; overflow-wrap: anywhere; }
 .callout { margin-top: 1rem; padding: 0.7rem 1rem; border-radius: 4px; background: ${COLORS.tint}; }
 .columns { display: flex; gap: 1rem 2rem; }

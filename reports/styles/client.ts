@@ -18,7 +18,9 @@ export const CLIENT_STYLES = `
 .terms .user-text { display: block; unicode-bidi: plaintext; }
 
 @media print {
-  tbody th, td { padding-top: 0.33rem; padding-bottom: 0.33rem; }
+  section { margin-top: 1.3rem; }
+  tbody th, td { padding-top: 0.27rem; padding-bottom: 0.27rem; vertical-align: top; }
+  .description { float: right; width: 63%; line-height: 1.52; }
   tr.total > *, .long-amounts tr.total > td.value { padding-block: 0.6rem; font-size: 1.15rem; }
 }
 ${NARROW_SCREEN} {

@@ -44,10 +44,18 @@ export const PROJECT_STYLES = `
 
 ${NARROW_SCREEN} {
   .own-copy-notice strong { display: block; }
+  .short-amounts .amounts > div { flex-wrap: nowrap; }
   .range { padding: 0.9rem 1rem; }
   .range-mid dd { font-size: 2rem; }
   .long-amounts .range-mid dd { font-size: 1.3rem; }
   .long-amounts .range-bounds dd { font-size: 1rem; }
   .materials tbody th { font-weight: 600; }
   .materials .value { width: 100%; }
+  .short-amounts .schedule th { flex: 1 0 60%; order: -2; padding-right: 0.6rem; }
+  .short-amounts .schedule td.value { display: block; width: 30%; text-align: left; }
+  .short-amounts .schedule td.value:nth-last-child(2) { width: 40%; }
+  .short-amounts .schedule td.value::before { display: block; font-size: 0.86rem; }
+  .short-amounts .schedule td.value:not(:last-child) { align-self: flex-end; }
+  .short-amounts .schedule td.value:last-child { order: -1; width: auto; }
+  .short-amounts .schedule td.value:last-child::before { content: none; }
 }`;

@@ -1,7 +1,7 @@
 import { COLORS, NARROW_SCREEN } from './tokens';
 
 export const QUOTE_REQUEST_STYLES = `
-.value { width: 14.5%; text-align: center; }
+.value { width: 13%; text-align: center; }
 tbody th, td { height: 2.8rem; vertical-align: middle; }
 td.value { border-left: 1px solid ${COLORS.strongLine}; border-bottom-color: ${COLORS.strongLine}; }
 td.value:last-child { border-right: 1px solid ${COLORS.strongLine}; }

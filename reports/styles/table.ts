@@ -8,11 +8,11 @@ tr, .closing { break-inside: avoid; }
 th, td { padding: 0.42rem 0.6rem; text-align: left; vertical-align: baseline; }
 thead th { font-size: 0.88rem; vertical-align: bottom; color: #FFF; background: ${COLORS.text}; }
 tbody th, td { border-bottom: 1px solid ${COLORS.line}; }
-tbody th { font-weight: 600; }
+tbody th { font-weight: 600; overflow-wrap: anywhere; }
 .description { font-size: 0.92rem; font-weight: 400; color: ${COLORS.secondary}; }
 .marker { width: 2.6rem; padding-right: 0; white-space: nowrap; }
 td.marker { font-weight: 600; color: ${COLORS.brand}; }
-.value { width: 13%; text-align: right; }
+.value { width: 11%; text-align: right; }
 td.value { white-space: nowrap; }
 td.value:last-child { font-weight: 600; }
 tr.subtotal > * { border-top: 1px solid ${COLORS.text}; font-weight: 700; }

@@ -15,4 +15,4 @@ export const COLORS = {
 export const FONT_FAMILY = "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
 
 /** Below this width the in-app preview stacks what a page sets side by side. */
-export const NARROW_SCREEN = '@media screen and (max-width: 699px)';
+export const NARROW_SCREEN = '@media screen and (max-width: 739px)';
