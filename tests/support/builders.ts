@@ -37,7 +37,7 @@ export function buildProject(fields: Partial<Project> = {}): Project {
     markupPct: 0,
     timestamp: TIMESTAMP,
   });
-  return { ...project, snapshot: calculateEstimate(project), ...fields };
+  return { ...project, snapshot: calculateEstimate({ ...project, ...fields }), ...fields };
 }
 
 /** A project of 10 m² at a custom rate, so that its midpoint is `mid`. */
