@@ -9,15 +9,28 @@ export interface TypedNumber {
 // The zero of each script: Arabic, Persian, Devanagari, Bengali, Thai, Lao, Tibetan, Myanmar, Khmer.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xed0, 0xf20, 0x1040, 0x17e0];
 const INVISIBLE_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+// NFKC would turn a superscript or a circled number into a digit: "15²" is not 152.
+const NON_DIGIT_NUMERALS = /[²³¹\u2070-\u2089\u2460-\u24ff]/;
 
-const CURRENCY_SYMBOL =
-  '[a-z]{0,3}\\$|[¢-¥\\u058f\\u060b\\u09f3\\u0e3f\\u17db\\u20a0-\\u20c0円元원]';
-const CURRENCY_ABBREVIATIONS = 'Rp|Rs|RM|R|kr|zł|Kč|lei|лв|руб|грн|din|[KTU]Sh|Fr|S/|Bs|Gs|TL|đ';
+const CURRENCY_SIGN = '[$¢-¥\\u058f\\u060b\\u09f3\\u0e3f\\u17db\\u20a0-\\u20c0円元원]';
+// A list, because other letters before a sign are multipliers: "45k€" is not 45.
+const SIGN_PREFIXES = 'AU|BZ|CA|CN|EC|FJ|GH|HK|JP|MOP|MX|NT|NZ|RD|SG|TT|US|[ACJNRST]';
+// A sign with an optional country, as in "US$", "CN¥" and "$US".
+const CURRENCY_SYMBOL = `(?:${SIGN_PREFIXES})?${CURRENCY_SIGN}(?: ?[A-Z]{2})?`;
+// Two abbreviated Arabic words, as in "د.إ.", or the rial.
+const ARABIC_ABBREVIATION = '[\\u0621-\\u064a]\\.[\\u0621-\\u064a]|ر[يی]ال';
+const CURRENCY_ABBREVIATIONS =
+  'Rp|Rs|RM|R|kr|zł|Kč|lei|Lekë|лв|руб|грн|ден|сом|din|[KTU]Sh|Fr|F ?CFA|S/|B/|Bs\\.S|Bs|Gs|TL|đ|' +
+  'Kz|Br|Nu|Ar|Rf|MTn|Db|Le|soʻm|नेरू|රු';
 const CURRENCY_CODES = [...new Set(MARKETS.map((market) => market.currency))].join('|');
-const CURRENCY = `(?:${CURRENCY_SYMBOL}|(?:${CURRENCY_CODES}|${CURRENCY_ABBREVIATIONS})\\.?)`;
-const PREFIX = new RegExp(`^${CURRENCY}\\s*`, 'i');
+const CURRENCY_WORD = `${CURRENCY_CODES}|${CURRENCY_ABBREVIATIONS}|${ARABIC_ABBREVIATION}`;
+const CURRENCY = `(?:${CURRENCY_SYMBOL}|(?:${CURRENCY_WORD})\\.?)`;
+// The lookahead stops "R" from matching the start of a longer abbreviation.
+const PREFIX = new RegExp(`^${CURRENCY} ?(?=[\\d.,٫])`, 'i');
 // "500/-" and "500,-" mark a whole amount.
-const SUFFIX = new RegExp(`(?:[/.,][-–])?\\s*(?:${CURRENCY}|%)?$`, 'i');
+const SUFFIX = new RegExp(`(?:[/.,][-–])? ?(?:${CURRENCY}|%)?$`, 'i');
+// In lower case or on the other side, these are units or multipliers: "12 ft", "45K".
+const CASE_SENSITIVE_CURRENCY = /^(?:[DEKLPQ]|MK|SR|VT) ?(?=\d)| ?(?:Ft|KM|FC|L)$/;
 
 const GROUP_SEPARATOR = /[., ]/;
 // Groups of three digits, or the Indian groups of two before a last group of three.
@@ -34,11 +47,13 @@ function normalizeText(text: string): string {
   return text
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/\s+/g, ' ')
     .trim()
+    .replace(/[^ -~]/g, convertToAsciiDigit)
     .replace(PREFIX, '')
     .replace(SUFFIX, '')
-    .replace(/[^ -~]/g, convertToAsciiDigit)
-    .replace(/[\s'’٬]+/g, ' ');
+    .replace(CASE_SENSITIVE_CURRENCY, '')
+    .replace(/[ '’٬]+/g, ' ');
 }
 
 /** Returns -1 when every separator groups thousands. */
@@ -53,6 +68,7 @@ function findDecimalIndex(text: string, deviceSeparator: string): number {
 }
 
 export function parseTypedNumber(text: string, decimalSeparator: string): TypedNumber | null {
+  if (NON_DIGIT_NUMERALS.test(text)) return null;
   const normalized = normalizeText(text);
   const decimalIndex = findDecimalIndex(normalized, decimalSeparator);
   const integerText = decimalIndex < 0 ? normalized : normalized.slice(0, decimalIndex);
