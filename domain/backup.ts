@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { MAX_LOGO_BYTES } from './logo';
 import { BUSINESS_DETAILS_ENTRIES, hasUniqueIds, ProjectSchema, TimestampSchema } from './schemas';
 import type { BusinessProfile, Project } from './types';
 
@@ -8,7 +9,12 @@ const BACKUP_FORMAT = 'quoin-backup';
 const BACKUP_FORMAT_VERSION = 1;
 
 // Base64 that starts with the PNG signature.
-const LogoSchema = v.pipe(v.string(), v.regex(/^iVBORw0KGgo[A-Za-z0-9+/]*={0,2}$/));
+const LogoSchema = v.pipe(
+  v.string(),
+  v.maxLength(Math.ceil(MAX_LOGO_BYTES / 3) * 4),
+  v.regex(/^iVBORw0KGgo[A-Za-z0-9+/]*={0,2}$/),
+  v.check((base64) => base64.length % 4 === 0),
+);
 
 const HeaderSchema = v.object({ format: v.literal(BACKUP_FORMAT), formatVersion: v.number() });
 

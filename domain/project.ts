@@ -8,17 +8,24 @@ export type ProjectInput = Omit<EstimateInput, 'priceBasis'> & { name: string };
 
 const PRICING_FIELDS = ['countryCode', 'areaType', 'category', 'size', 'unit', 'finish'] as const;
 
+/** A caller may pass a whole, possibly stale, project; its other fields must not be saved. */
+function pickInputFields(input: ProjectInput): ProjectInput {
+  const { name, countryCode, areaType, category, size, unit, finish } = input;
+  return { name, countryCode, areaType, category, size, unit, finish };
+}
+
 export function createProject(
   input: ProjectInput,
   { id, markupPct, timestamp }: { id: string; markupPct: number; timestamp: string },
 ): Project {
+  const fields = pickInputFields(input);
   return {
-    ...input,
+    ...fields,
     id,
     markupPct,
     clientName: '',
     siteAddress: '',
-    snapshot: calculateEstimate(input),
+    snapshot: calculateEstimate(fields),
     quotes: [],
     createdAt: timestamp,
     updatedAt: timestamp,
@@ -43,7 +50,7 @@ export function carryPriceBasis(project: Project, input: ProjectInput): PriceBas
 
 /** Reprices only when a pricing input changed. */
 export function applyProjectInput(project: Project, input: ProjectInput): Project {
-  const updated = { ...project, ...input };
+  const updated = { ...project, ...pickInputFields(input) };
   const hasPricingChange = PRICING_FIELDS.some((field) => input[field] !== project[field]);
   return hasPricingChange ? applyPriceBasis(updated, carryPriceBasis(project, input)) : updated;
 }

@@ -21,6 +21,7 @@ export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 function createTextSchema(rule: TextRule) {
   return v.pipe(
     v.string(),
+    v.trim(),
     v.check((text) => !validateText(text, rule).error),
   );
 }
@@ -35,7 +36,12 @@ const WholeNumberSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const MarkupSchema = v.pipe(createRangeSchema(MARKUP_RULE), v.multipleOf(MARKUP_STEP));
 
 /** Only the form that `toISOString` writes, so that timestamps compare correctly as text. */
-export const TimestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.length(24), v.endsWith('Z'));
+export const TimestampSchema = v.pipe(
+  v.string(),
+  // Before the year 9999, so that the next timestamp also has a four-digit year.
+  v.regex(/^(?!9999)\d{4}-/),
+  v.check((timestamp) => new Date(timestamp).toJSON() === timestamp),
+);
 
 const CalendarDateSchema = v.pipe(
   v.string(),

@@ -1,5 +1,5 @@
 import { MARKETS, type MarketRecord } from './referenceData';
-import type { Project } from './types';
+import { CATEGORIES, type Project } from './types';
 
 export const PROJECT_SORT_ORDERS = ['updated', 'created', 'name', 'midpoint'] as const;
 export type ProjectSortOrder = (typeof PROJECT_SORT_ORDERS)[number];
@@ -33,6 +33,11 @@ const getProjectSearchText = memoizeByRecord((project: Project) =>
   normalizeSearchText(`${project.name} ${project.clientName} ${project.siteAddress}`),
 );
 
+/** Pads numbers, so that "Plot 2" sorts before "Plot 10". */
+const getNameSortKey = memoizeByRecord((project: Project) =>
+  normalizeSearchText(project.name).replace(/\d+/g, (digits) => digits.padStart(10, '0')),
+);
+
 /** Lower is better; -1 is no match. */
 function rankMarket(market: MarketRecord, query: string): number {
   const terms = getMarketTerms(market);
@@ -62,11 +67,14 @@ export function searchProjects(
 ): Project[] {
   const words = normalizeSearchText(text).split(' ').filter(Boolean);
   if (words.length === 0) return projects;
+  const labels = new Map(
+    CATEGORIES.map((category) => [category, normalizeSearchText(categoryLabels[category])]),
+  );
   return projects.filter((project) =>
     words.every(
       (word) =>
         getProjectSearchText(project).includes(word) ||
-        categoryLabels[project.category].toLowerCase().includes(word),
+        labels.get(project.category)?.includes(word),
     ),
   );
 }
@@ -78,7 +86,7 @@ function compareText(first: string, second: string): number {
 const PROJECT_COMPARATORS: Record<ProjectSortOrder, (first: Project, second: Project) => number> = {
   updated: (first, second) => compareText(second.updatedAt, first.updatedAt),
   created: (first, second) => compareText(second.createdAt, first.createdAt),
-  name: (first, second) => compareText(getProjectSearchText(first), getProjectSearchText(second)),
+  name: (first, second) => compareText(getNameSortKey(first), getNameSortKey(second)),
   // Amounts in different currencies are not comparable, so each currency stays together.
   midpoint: (first, second) =>
     compareText(first.snapshot.currency, second.snapshot.currency) ||

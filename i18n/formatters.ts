@@ -15,10 +15,11 @@ export function getFlagEmoji(countryCode: string): string {
   );
 }
 
-/** Hermes has no `signDisplay`. */
+/** Hermes has no `signDisplay`. A value that displays as zero gets no sign. */
 export function formatSigned(value: number, formatMagnitude: (magnitude: number) => string) {
   const sign = value < 0 ? '−' : '+';
-  return (value === 0 ? '' : sign) + formatMagnitude(Math.abs(value));
+  const magnitude = formatMagnitude(Math.abs(value));
+  return magnitude === formatMagnitude(0) ? magnitude : sign + magnitude;
 }
 
 /** Decimal places that show about three significant digits of a small value. */
