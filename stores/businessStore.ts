@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
+import { snapMarkup } from '@/domain/markup';
 import { getNextTimestamp } from '@/domain/project';
 import { BusinessProfileSchema } from '@/domain/schemas';
 import type { BusinessDetails, BusinessProfile } from '@/domain/types';
@@ -48,15 +49,22 @@ export function createBusinessStore(context: StoreContext) {
     return fileName;
   }
 
+  async function removeUnusedLogo(fileName: string | null): Promise<void> {
+    if (fileName === null || fileName === store.getState().profile.logoFileName) return;
+    // A file that cannot be removed only takes up space.
+    await logoFiles.remove(fileName).catch(() => undefined);
+  }
+
   /** The caller must hold the queue. */
   async function commitProfile(changes: Partial<BusinessProfile>): Promise<void> {
     const previous = store.getState().profile;
     const profile = { ...previous, ...changes };
-    await repository.saveAll([profile]);
-    publishProfile(profile);
-    if (previous.logoFileName && previous.logoFileName !== profile.logoFileName) {
-      // The save has succeeded; a file that cannot be removed only takes up space.
-      await logoFiles.remove(previous.logoFileName).catch(() => undefined);
+    try {
+      const [savedProfile = profile] = await repository.saveAll([profile]);
+      publishProfile(savedProfile);
+    } finally {
+      await removeUnusedLogo(previous.logoFileName);
+      await removeUnusedLogo(profile.logoFileName);
     }
   }
 
@@ -84,7 +92,15 @@ export function createBusinessStore(context: StoreContext) {
       return logoFileName === null ? null : logoFiles.read(logoFileName);
     },
 
-    saveDetails: (details: BusinessDetails) => updateProfile(async () => details),
+    saveDetails: ({ name, phone, email, address, terms, defaultMarkupPct }: BusinessDetails) =>
+      updateProfile(async () => ({
+        name,
+        phone,
+        email,
+        address,
+        terms,
+        defaultMarkupPct: snapMarkup(defaultMarkupPct),
+      })),
     setLogo: (base64: string) =>
       updateProfile(async () => ({ logoFileName: await writeLogoFile(base64) })),
     removeLogo: () => updateProfile(async () => ({ logoFileName: null })),

@@ -27,6 +27,7 @@ export function createStores(services: Services) {
         projectCount: projectStore.getState().projects.size,
         now: Date.now(),
       }),
+    hasProject: (projectId) => projectStore.getState().projects.has(projectId),
   };
   const entitlementStore = createEntitlementStore(context);
   const businessStore = createBusinessStore(context);

@@ -25,7 +25,8 @@ interface EntitlementState extends Cache {
   unreadableReasons: UnreadableReason[];
 }
 
-export function createEntitlementStore({ services, runExclusive, getCurrentAccess }: StoreContext) {
+export function createEntitlementStore(context: StoreContext) {
+  const { services, runExclusive, getCurrentAccess, hasProject } = context;
   const store = createStore<EntitlementState>(() => ({
     entitlement: FREE_ENTITLEMENT,
     pendingPassProjectId: null,
@@ -40,6 +41,8 @@ export function createEntitlementStore({ services, runExclusive, getCurrentAcces
     getId: () => 'cache',
   });
   let answerCount = 0;
+  /** An answer that arrived while hydration had failed. */
+  let deferredAnswer: Entitlement | null = null;
 
   async function commitCache(changes: Partial<Cache>): Promise<void> {
     await repository.saveAll([{ ...store.getState(), ...changes }]);
@@ -50,6 +53,7 @@ export function createEntitlementStore({ services, runExclusive, getCurrentAcces
   /** What was paid for is granted even when the cache cannot be written. */
   function applyAnswer(answer: Entitlement): Promise<void> {
     answerCount += 1;
+    deferredAnswer = null;
     return runExclusive(async () => {
       const { entitlement, pendingPassProjectId } = store.getState();
       store.setState({
@@ -58,6 +62,9 @@ export function createEntitlementStore({ services, runExclusive, getCurrentAcces
         now: Date.now(),
       });
       await commitCache({}).catch(() => store.setState({ hasUnsavedAnswer: true }));
+    }).catch((error: unknown) => {
+      if (!(error instanceof ActionError)) throw error;
+      deferredAnswer = answer;
     });
   }
 
@@ -77,7 +84,10 @@ export function createEntitlementStore({ services, runExclusive, getCurrentAcces
 
     async load(keys: readonly string[]) {
       const [cache] = await repository.loadAll(keys);
-      store.setState({ ...cache, unreadableReasons: repository.getUnreadableReasons() });
+      const unreadableReasons = repository.getUnreadableReasons();
+      store.setState({ ...cache, now: Date.now(), unreadableReasons });
+      // The queue runs it after hydration, so awaiting it here would deadlock.
+      if (deferredAnswer) void applyAnswer(deferredAnswer);
     },
 
     saveCache: () => runExclusive(() => commitCache({})),
@@ -87,6 +97,7 @@ export function createEntitlementStore({ services, runExclusive, getCurrentAcces
 
     assignPass: (projectId: string) =>
       runExclusive(async () => {
+        if (!hasProject(projectId)) throw new ActionError('notFound');
         const access = getCurrentAccess(projectId);
         if (access.isActiveProject) return;
         if (!access.canAssignPass) throw new ActionError('locked');

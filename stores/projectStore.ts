@@ -42,8 +42,7 @@ export function createProjectStore(context: StoreContext, getDefaultMarkup: () =
 
   /** The caller must hold the queue. */
   async function commitProjects(records: readonly Project[]): Promise<void> {
-    await repository.saveAll(records);
-    publishProjects(records);
+    publishProjects(await repository.saveAll(records));
   }
 
   function getProject(id: string): Project {
@@ -112,6 +111,8 @@ export function createProjectStore(context: StoreContext, getDefaultMarkup: () =
 
     deleteProject: (id: string) =>
       runExclusive(async () => {
+        // An unknown id may be the key of an unreadable record, which must stay.
+        if (!store.getState().projects.has(id)) return;
         await repository.remove(id);
         const projects = new Map(store.getState().projects);
         projects.delete(id);
@@ -121,7 +122,8 @@ export function createProjectStore(context: StoreContext, getDefaultMarkup: () =
     setMarkup: (id: string, markupPct: number) =>
       updateTradeFields(id, () => ({ markupPct: snapMarkup(markupPct) })),
 
-    setClientDetails: (id: string, details: ClientDetails) => updateTradeFields(id, () => details),
+    setClientDetails: (id: string, { clientName, siteAddress }: ClientDetails) =>
+      updateTradeFields(id, () => ({ clientName, siteAddress })),
 
     /** Adds `quote`, or replaces the quote that has its id. */
     saveQuote: (id: string, quote: Quote) =>

@@ -51,8 +51,11 @@ export function createPurchaseStore(billing: Billing, entitlementStore: Entitlem
     const previousProjectId = entitlementStore.getState().pendingPassProjectId;
     await entitlementStore.setPendingPassProject(projectId);
     const outcome = await applyBillingResult(billing.buyPass(projectId));
-    if (outcome === 'cancelled' || outcome === 'refused' || outcome === 'offline') {
-      await entitlementStore.setPendingPassProject(previousProjectId);
+    // A connection can drop after payment, so `offline` yields only to an earlier purchase.
+    const yieldsToEarlierPurchase = outcome === 'offline' && previousProjectId !== null;
+    if (outcome === 'cancelled' || outcome === 'refused' || yieldsToEarlierPurchase) {
+      // A stale id only decides where a later pass starts, so a failed write hides no outcome.
+      await entitlementStore.setPendingPassProject(previousProjectId).catch(() => undefined);
     }
     return outcome;
   }

@@ -5,6 +5,8 @@ import type { KeyValueStorage } from '@/services/types';
 import { ActionError } from './actionError';
 
 const FORMAT_VERSION = 1;
+// At three bytes a character this fits Android's 2 MB row. A larger row fails every `multiGet`.
+const MAX_RECORD_LENGTH = 600_000;
 const EnvelopeSchema = v.object({ formatVersion: v.number(), data: v.unknown() });
 
 export type UnreadableReason = 'corrupt' | 'newerFormat';
@@ -23,11 +25,12 @@ export function createRecordRepository<Data>(options: RepositoryOptions<Data>) {
   const keyPrefix = `quoin/${name}/`;
   const unreadableRecords = new Map<string, { reason: UnreadableReason; text: string }>();
 
-  function decodeRecord(text: string): { data: Data } | { reason: UnreadableReason } {
+  function decodeRecord(key: string, text: string): { data: Data } | { reason: UnreadableReason } {
     try {
       const envelope = v.parse(EnvelopeSchema, JSON.parse(text));
       if (envelope.formatVersion > FORMAT_VERSION) return { reason: 'newerFormat' };
-      return { data: v.parse(schema, envelope.data) };
+      const data = v.parse(schema, envelope.data);
+      return key === keyPrefix + getId(data) ? { data } : { reason: 'corrupt' };
     } catch {
       return { reason: 'corrupt' };
     }
@@ -39,28 +42,40 @@ export function createRecordRepository<Data>(options: RepositoryOptions<Data>) {
     unreadableRecords.clear();
     for (const [key, text] of await storage.multiGet(keys)) {
       if (text === null) continue;
-      const result = decodeRecord(text);
+      const result = decodeRecord(key, text);
       if ('data' in result) records.push(result.data);
       else unreadableRecords.set(key, { reason: result.reason, text });
     }
     return records;
   }
 
-  /** Never replaces a record of a newer format, and keeps a copy of a corrupt one. */
-  async function saveAll(records: readonly Data[]): Promise<void> {
+  function encodeRecord(key: string, data: Data): string {
+    const text = JSON.stringify({ formatVersion: FORMAT_VERSION, data });
+    if (text.length > MAX_RECORD_LENGTH) {
+      throw new RangeError(`Record "${key}" has length ${text.length}, over ${MAX_RECORD_LENGTH}`);
+    }
+    return text;
+  }
+
+  /**
+   * Returns the records as they will load. It never replaces a record of a newer format, and it
+   * keeps a copy of a corrupt one.
+   */
+  async function saveAll(records: readonly Data[]): Promise<Data[]> {
+    // Validating here guarantees that whatever is written can be read again.
+    const validRecords = records.map((record) => v.parse(schema, record));
     const entries: [string, string][] = [];
-    for (const record of records) {
+    for (const record of validRecords) {
       const key = keyPrefix + getId(record);
       const unreadable = unreadableRecords.get(key);
       if (unreadable?.reason === 'newerFormat') throw new ActionError('newerFormat');
       if (unreadable) entries.push([`corrupt/${Date.now()}/${key}`, unreadable.text]);
-      // Validating here guarantees that whatever is written can be read again.
-      const data = v.parse(schema, record);
-      entries.push([key, JSON.stringify({ formatVersion: FORMAT_VERSION, data })]);
+      entries.push([key, encodeRecord(key, record)]);
     }
     // AsyncStorage rejects an empty batch.
     if (entries.length > 0) await storage.multiSet(entries);
     for (const [key] of entries) unreadableRecords.delete(key);
+    return validRecords;
   }
 
   return {

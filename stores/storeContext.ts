@@ -9,6 +9,7 @@ export interface StoreContext {
   services: Services;
   runExclusive: RunExclusive;
   getCurrentAccess: (projectId: string | null) => Access;
+  hasProject: (projectId: string) => boolean;
 }
 
 export function assertTradeEditable({ getCurrentAccess }: StoreContext): void {
