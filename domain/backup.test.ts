@@ -67,6 +67,10 @@ describe('parseBackup', () => {
     );
   });
 
+  it('reports a syntax error in a complete file as damaged', () => {
+    expect(parseBackup(FIXTURE_TEXT.replace('71250', 'NaN'))).toEqual({ errorCode: 'damaged' });
+  });
+
   it('recognizes a newer format whatever its content', () => {
     const text = '{"format":"quoin-backup","formatVersion":2}';
     expect(parseBackup(text)).toEqual({ errorCode: 'newerFormat' });

@@ -49,13 +49,19 @@ export function serializeBackup(backup: Backup): string {
   return JSON.stringify({ format: BACKUP_FORMAT, formatVersion: BACKUP_FORMAT_VERSION, ...backup });
 }
 
+function classifyInvalidJson(text: string): BackupErrorCode {
+  if (!text.includes(BACKUP_FORMAT)) return 'notABackup';
+  const hasUnclosedObject = text.split('{').length > text.split('}').length;
+  return hasUnclosedObject ? 'truncated' : 'damaged';
+}
+
 export function parseBackup(text: string): BackupResult {
   let content: unknown;
   try {
     // `trim` also removes the byte order mark that some editors add.
     content = JSON.parse(text.trim());
   } catch {
-    return { errorCode: text.includes(BACKUP_FORMAT) ? 'truncated' : 'notABackup' };
+    return { errorCode: classifyInvalidJson(text) };
   }
   if (!v.is(HeaderSchema, content)) return { errorCode: 'notABackup' };
   if (content.formatVersion > BACKUP_FORMAT_VERSION) return { errorCode: 'newerFormat' };
