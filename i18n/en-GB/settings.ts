@@ -1,0 +1,72 @@
+export const settings = {
+  plans: {
+    free: 'Free plan',
+    freeDetail: 'One saved estimate. See plans or restore a purchase.',
+    pass: 'Project pass',
+    passOn: 'Active on “{{name}}”',
+    passUnassigned: 'Not in use. Open an estimate to use it there.',
+    trade: 'Trade plan',
+    tradeDetail: 'Unlimited estimates and every tool',
+    tradeUntil: 'Paid until {{date}}',
+  },
+  manage: 'Manage subscription',
+  manageDetail: 'Change or cancel it in the store',
+  manageFailure: 'The store could not be opened.',
+  yourData: 'Your data',
+  businessDetail: 'Name, logo, default markup and terms',
+  backupDetail: 'Export or import everything as one file',
+  about: 'About',
+  version: 'Quoin {{version}}',
+} as const;
+
+export const backup = {
+  title: 'Backup',
+  export: {
+    title: 'Keep a copy',
+    message_zero: 'There are no estimates yet, so a backup would hold only your business details.',
+    message_one:
+      'Nothing is in a cloud. Save your estimate, its quotes, your business details and logo as one file.',
+    message_other:
+      'Nothing is in a cloud. Save your {{count}} estimates, their quotes, your business details and logo as one file.',
+    action: 'Export backup',
+    failure: 'The backup could not be created.',
+  },
+  import: {
+    title: 'Bring a copy back',
+    message: 'You see what a backup will add before anything changes. Importing never deletes.',
+    action: 'Choose backup file',
+    failure: 'That file could not be opened.',
+  },
+  note: 'Anyone with the file can read it, so keep it somewhere private. Purchases are not in it: use Restore purchases on a new phone.',
+  errors: {
+    tooLarge: 'That file is over 50 MB, which is too large for a Quoin backup.',
+    notABackup: 'That file is not a Quoin backup.',
+    truncated: 'That backup is cut short or broken. Copy or export it again.',
+    newerFormat: 'That backup is from a newer version of Quoin. Update the app to import it.',
+    damaged: 'That backup has missing or invalid details.',
+  },
+  nothingChanged: 'Nothing was changed.',
+  preview: {
+    title: 'Import backup',
+    date: 'Backup made',
+    added: 'Estimates to add',
+    updated: 'Estimates to update',
+    unchanged: 'Already up to date',
+    business: 'Business details',
+    willUpdate: 'Will update',
+    noChange: 'No change',
+    note: 'Where both have the same estimate, the newer one is kept. Nothing is deleted.',
+    nothingNew: 'This phone already has everything in this backup.',
+    listTitle: 'New estimates',
+    action: 'Import',
+  },
+  limit: {
+    title_zero: 'Your plan has no room for more estimates',
+    title_one: 'Your plan has room for one more estimate',
+    title_other: 'Your plan has room for {{count}} more estimates',
+    choose: 'Choose which to add below, or upgrade or restore a purchase to add more.',
+    full: 'Upgrade or restore a purchase to add the estimates in this backup.',
+    upgrade: 'Upgrade',
+  },
+  imported: 'Backup imported.',
+} as const;

@@ -1,0 +1,88 @@
+export const wizard = {
+  editTitle: 'Edit inputs',
+  progress: 'Step {{number}} of {{total}}',
+  effect: { none: 'Guide price', more: '{{percent}} more', less: '{{percent}} less' },
+  country: {
+    title: 'Where is the project?',
+    search: 'Search countries',
+    selected: '{{name}} · prices in {{currency}}',
+    missing: 'Choose a country to continue.',
+    noMatches: {
+      title: 'No country found',
+      message: 'Check the spelling, or try a country or currency code such as DE or EUR.',
+    },
+  },
+  area: {
+    title: 'What kind of area?',
+    description: 'Wages, access and parking all move the price.',
+    label: 'Area type',
+    options: {
+      rural: 'A village or the countryside, where day rates tend to be lower.',
+      town: 'A town, a suburb or a smaller city. Choose this if you are unsure.',
+      city: 'A capital or another large city, where labour and access cost more.',
+    },
+  },
+  category: { title: 'What are you planning?', missing: 'Choose a kind of work to continue.' },
+  size: {
+    title: 'How big is it?',
+    label: 'Size in {{unit}}',
+    unitLabel: 'Unit',
+    units: { m2: 'Square metres', ft2: 'Square feet' },
+    empty: 'Enter the size, or pick a typical one.',
+    hint: 'Type the size, pick a typical one or measure it.',
+    echo: 'Priced as {{size}}',
+    converted: '{{size}} is {{convertedSize}}',
+    presetsLabel: 'Typical sizes',
+    presets: { small: 'Small', medium: 'Medium', large: 'Large' },
+  },
+  measure: {
+    room: {
+      title: 'Work it out from measurements',
+      name: 'Room {{number}}',
+      add: 'Add another room',
+      total: 'Measured area',
+    },
+    roof: {
+      title: 'Work it out from the footprint',
+      name: 'Section {{number}}',
+      add: 'Add another section',
+      total: 'Roof surface',
+    },
+    length: 'Length',
+    width: 'Width',
+    unitNames: { metres: 'metres', feet: 'feet', inches: 'inches' },
+    unitSymbols: { metres: 'm', feet: 'ft', inches: 'in' },
+    remove: 'Remove {{name}}',
+    useTotal: 'Use this as the size',
+    pitch: 'Roof pitch',
+    pitchUnitLabel: 'Pitch measured as',
+    pitchUnits: { degrees: 'Degrees', risePer12: 'Rise in 12' },
+    pitchSymbols: { degrees: '°', risePer12: 'in 12' },
+    pitchHints: {
+      degrees: 'Needed for the surface. Many tiled roofs are 30° to 45°; flat is 0.',
+      risePer12: 'Needed for the surface. Many roofs are 4 to 9 in 12; flat is 0.',
+    },
+  },
+  finish: {
+    title: 'What level of finish?',
+    label: 'Finish',
+    options: {
+      basic: 'Budget ranges and simple details, fitted properly.',
+      standard: 'Mid-range products from well-known brands. Choose this if you are unsure.',
+      premium: 'Higher-grade materials and finer details. Fully bespoke work can cost more.',
+    },
+    name: 'Project name',
+    nameEmpty: 'Give the project a name.',
+    save: 'Save estimate',
+    saveChanges: 'Save changes',
+  },
+  warnings: {
+    countryCode_one: 'Your quote in another currency will be kept but left out of the comparison.',
+    countryCode_other:
+      'Your {{count}} quotes in another currency will be kept but left out of the comparison.',
+    category_one: 'Your quote will be kept, but its included items will need review.',
+    category_other:
+      'Your {{count}} quotes will be kept, but their included items will need review.',
+    priceBasis: 'The price basis will go back to the standard guide.',
+  },
+} as const;
