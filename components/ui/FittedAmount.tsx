@@ -1,0 +1,32 @@
+import { useWindowDimensions } from 'react-native';
+
+import { TEXT_STYLES } from '@/constants/theme';
+
+import { Text, type TextProps } from './Text';
+
+/** A generous mean width of Inter Bold's digits, separators and capitals, in ems. */
+const CHARACTER_WIDTH = 0.62;
+const MAX_FONT_SCALE = 1.2;
+
+interface FittedAmountProps extends TextProps {
+  children: string;
+  availableWidth: number;
+}
+
+/** A headline amount on one line, made smaller when the currency needs many digits. */
+export function FittedAmount({ availableWidth, style, ...props }: FittedAmountProps) {
+  const { fontScale } = useWindowDimensions();
+  const fontSize = Math.min(
+    TEXT_STYLES.display.fontSize * Math.min(fontScale, MAX_FONT_SCALE),
+    Math.floor(availableWidth / (props.children.length * CHARACTER_WIDTH)),
+  );
+  return (
+    <Text
+      {...props}
+      variant="display"
+      isTabular
+      allowFontScaling={false}
+      style={[{ fontSize, lineHeight: Math.round(fontSize * 1.2) }, style]}
+    />
+  );
+}
