@@ -4,7 +4,7 @@ import type { Entitlement, Tier } from './types';
 
 const CACHE_VALIDITY_HOURS = 7 * 24;
 const MAX_CLOCK_SKEW_HOURS = 24;
-const PROJECT_LIMITS: Record<Tier, number> = { free: 1, pass: 2, trade: Infinity };
+export const PROJECT_LIMITS: Record<Tier, number> = { free: 1, pass: 2, trade: Infinity };
 
 export const FREE_ENTITLEMENT: Entitlement = {
   tier: 'free',

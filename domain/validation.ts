@@ -2,9 +2,9 @@ import { calculateRatePerM2 } from './estimate';
 import { MARKUP_LIMITS } from './markup';
 import { parseTypedNumber } from './parseDecimal';
 import { getQuoteAmountLimits } from './quotes';
-import { getMarket } from './referenceData';
+import { getMarket, MARKETS } from './referenceData';
 import { SIZE_DECIMALS, SIZE_LIMITS, UNITS_PER_M2 } from './size';
-import type { EstimateInput, Project, SizeUnit } from './types';
+import type { EstimateInput, Project, Quote, SizeUnit } from './types';
 
 export type FieldError =
   | { code: 'empty' | 'notANumber' }
@@ -45,10 +45,14 @@ export function getSizeRule(unit: SizeUnit): NumberRule {
   return { ...SIZE_LIMITS[unit], maxDecimals: SIZE_DECIMALS };
 }
 
-export function getQuoteAmountRule({ countryCode, snapshot }: Project): NumberRule {
+/** `savedQuote` keeps its own currency, and its amount stays valid if the estimate has shrunk. */
+export function getQuoteAmountRule({ snapshot }: Project, savedQuote?: Quote): NumberRule {
+  const { min, max } = getQuoteAmountLimits(snapshot.high);
+  const currency = savedQuote?.currency ?? snapshot.currency;
   return {
-    ...getQuoteAmountLimits(snapshot.high),
-    maxDecimals: getMarket(countryCode).currencyDigits,
+    min,
+    max: Math.max(max, savedQuote?.amount ?? 0),
+    maxDecimals: MARKETS.find((market) => market.currency === currency)?.currencyDigits ?? 2,
   };
 }
 

@@ -1,0 +1,41 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BrandMark } from '@/components/illustrations/BrandMark';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAccess } from '@/hooks/useAccess';
+
+export function BrandHeader() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const tierLabel = t(`tiers.${useAccess().tier}`);
+  return (
+    <Row>
+      <BrandMark size={44} />
+      <Column isFlexible gap="xxs">
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3} style={styles.name}>
+          {t('appName')}
+        </Text>
+        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
+          {t('tagline')}
+        </Text>
+      </Column>
+      <Touchable
+        aria-label={t('home.planLabel', { tier: tierLabel })}
+        onPress={() => router.navigate('/upgrade')}
+        style={styles.plan}
+      >
+        <Badge label={tierLabel} />
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { letterSpacing: 1.6, textTransform: 'uppercase', lineHeight: 20 },
+  plan: { justifyContent: 'center' },
+});

@@ -1,0 +1,107 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { PlanNotice } from '@/components/access/PlanNotice';
+import { TAB_BAR_OFFSET } from '@/components/shell/TabsLayout';
+import { IconButton } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconTile } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/layout';
+import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
+import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollArea';
+import { SearchBar } from '@/components/ui/SearchBar';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { searchProjects, sortProjects, type ProjectSortOrder } from '@/domain/search';
+import type { Project } from '@/domain/types';
+import { useStores } from '@/hooks/useApp';
+import { useOpenSheet } from '@/hooks/useSheet';
+
+import { BrandHeader } from './BrandHeader';
+import { ProjectCard } from './ProjectCard';
+import { SortSheet } from './SortSheet';
+import { StorageNotices } from './StorageNotices';
+import { Welcome } from './Welcome';
+
+const MIN_SEARCHABLE_COUNT = 3;
+
+function renderProject({ item }: ListRenderItemInfo<Project>) {
+  return <ProjectCard project={item} />;
+}
+
+function ProjectList({ projects }: { projects: ReadonlyMap<string, Project> }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const openSheet = useOpenSheet();
+  const [query, setQuery] = useState('');
+  const [sortOrder, setSortOrder] = useState<ProjectSortOrder>('updated');
+  const deferredQuery = useDeferredValue(query);
+  const sortedProjects = sortProjects(projects.values(), useDeferredValue(sortOrder));
+  const categoryLabels = t('categories', { returnObjects: true });
+
+  return (
+    <FlatList
+      {...KEYBOARD_SCROLL_PROPS}
+      data={searchProjects(sortedProjects, deferredQuery, categoryLabels)}
+      renderItem={renderProject}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      contentContainerStyle={[
+        CONTENT_COLUMN_STYLE,
+        styles.list,
+        { paddingBottom: TAB_BAR_OFFSET + insets.bottom + SPACING.xl },
+      ]}
+      ListHeaderComponent={
+        <Column>
+          <Text role="heading" variant="title">
+            {t('home.title')}
+          </Text>
+          <PlanNotice />
+          <StorageNotices />
+          {(projects.size >= MIN_SEARCHABLE_COUNT || query !== '') && (
+            <SearchBar label={t('home.search')} value={query} onChangeText={setQuery}>
+              <IconButton
+                icon="swap-vertical"
+                label={t('home.sort')}
+                onPress={() => openSheet(<SortSheet value={sortOrder} onChange={setSortOrder} />)}
+              />
+            </SearchBar>
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          artwork={<IconTile name="search" tone="neutral" size={56} />}
+          title={t('home.noMatches.title')}
+          message={t('home.noMatches.message')}
+        />
+      }
+    />
+  );
+}
+
+export function HomeScreen() {
+  const projects = useStore(useStores().projectStore, (state) => state.projects);
+  if (projects.size === 0) {
+    return (
+      <Screen header={<BrandHeader />} bottomOffset={TAB_BAR_OFFSET}>
+        <PlanNotice />
+        <StorageNotices />
+        <Welcome />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={<BrandHeader />} isScrollable={false}>
+      <ProjectList projects={projects} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: SPACING.md, gap: SPACING.md },
+});

@@ -1,0 +1,135 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  canOpenFeature,
+  FEATURES,
+  getFeatureHref,
+  type ProjectFeature,
+} from '@/components/access/features';
+import { useOpenFeature, useUnlockFeature } from '@/components/access/useOpenFeature';
+import type { ProjectProps } from '@/components/project/ProjectRoute';
+import { TextButton } from '@/components/ui/Button';
+import { TouchableCard } from '@/components/ui/Card';
+import { Icon, IconTile } from '@/components/ui/Icon';
+import { Column, Grid, SpreadRow } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { calculateContingency } from '@/domain/estimate';
+import { calculateClientTotals } from '@/domain/markup';
+import { SCHEDULE_TEMPLATES } from '@/domain/referenceData';
+import { useAccess } from '@/hooks/useAccess';
+import { useFormatters } from '@/hooks/useApp';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+
+interface FeatureTileProps {
+  feature: ProjectFeature;
+  detail: string;
+  isLocked: boolean;
+  onPress: () => void;
+}
+
+function FeatureTile({ feature, detail, isLocked, onPress }: FeatureTileProps) {
+  const { t } = useTranslation();
+  const { icon, tone } = FEATURES[feature];
+  const title = t(`features.${feature}.tile`);
+  return (
+    <TouchableCard
+      aria-label={[title, detail, isLocked && t('locked')].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <SpreadRow>
+        <IconTile name={icon} tone={tone} />
+        <Icon name={isLocked ? 'lock-closed' : 'chevron-forward'} size={16} />
+      </SpreadRow>
+      <Column gap="xxs">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      </Column>
+    </TouchableCard>
+  );
+}
+
+export function FeatureTiles({ project }: ProjectProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { id, snapshot, markupPct, quotes } = project;
+  const access = useAccess(id);
+  const openFeature = useOpenFeature(id);
+  const unlockFeature = useUnlockFeature(id);
+  const { formatPercent } = useFormatters();
+  const { formatAmount } = useMoneyFormatter(project);
+  const canReadTradeValues = access.tradeTools !== 'locked';
+
+  const tiles: [ProjectFeature, string][] = [
+    [
+      'schedule',
+      t('result.tiles.schedule', { count: SCHEDULE_TEMPLATES[project.category].length }),
+    ],
+    [
+      'contingency',
+      access.canViewDetails
+        ? `${formatAmount(calculateContingency(snapshot))} · ${formatPercent(snapshot.contingencyPct / 100)}`
+        : t('result.tiles.contingency'),
+    ],
+    ['materials', t('result.tiles.materials')],
+    ['report', t('result.tiles.report')],
+    [
+      'markup',
+      canReadTradeValues && markupPct > 0
+        ? t('result.tiles.clientTotal', {
+            amount: formatAmount(calculateClientTotals(snapshot, markupPct).clientTotal),
+          })
+        : t('result.tiles.markup'),
+    ],
+    [
+      'quotes',
+      canReadTradeValues && quotes.length > 0
+        ? t('result.tiles.quoteCount', { count: quotes.length })
+        : t('result.tiles.quotes'),
+    ],
+  ];
+
+  return (
+    <>
+      {access.canAssignPass && !access.canViewDetails && (
+        <Notice
+          icon="ribbon"
+          tone="green"
+          message={t('access.passAvailable')}
+          action={{ label: t('access.usePass'), onPress: () => unlockFeature('schedule') }}
+        />
+      )}
+      <Grid minCellWidth={130}>
+        {tiles.map(([feature, detail]) => (
+          <FeatureTile
+            key={feature}
+            feature={feature}
+            detail={detail}
+            isLocked={!canOpenFeature(feature, access)}
+            onPress={() => openFeature(feature)}
+          />
+        ))}
+      </Grid>
+      {!access.canViewDetails && (
+        <Column style={styles.link}>
+          <TextButton
+            icon="eye-outline"
+            label={t('result.previewMaterials')}
+            onPress={() => router.navigate(getFeatureHref('materials', id))}
+          />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, padding: 14, gap: 10 },
+  link: { alignItems: 'center', marginVertical: -SPACING.xs },
+});

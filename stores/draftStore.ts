@@ -1,0 +1,109 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand/vanilla';
+
+import type { PitchUnit } from '@/domain/measurement';
+import { parseDecimal } from '@/domain/parseDecimal';
+import { isSupportedCountry } from '@/domain/referenceData';
+import { measureRooms, type RoomText } from '@/domain/rooms';
+import { convertSize, getMarketUnit } from '@/domain/size';
+import type { AreaType, Category, Finish, Project, SizeUnit } from '@/domain/types';
+import type { Formatters } from '@/i18n/formatters';
+import type { DeviceLocale } from '@/services/types';
+
+/** The wizard's values as entered, valid or not. */
+export interface Draft {
+  countryCode: string | null;
+  areaType: AreaType;
+  category: Category | null;
+  sizeText: string;
+  unit: SizeUnit;
+  finish: Finish;
+  /** `null` until edited, while the category's label stands in as the name. */
+  name: string | null;
+  rooms: RoomText[];
+  pitchText: string;
+  pitchUnit: PitchUnit;
+}
+
+interface DraftOptions {
+  /** The project being edited. */
+  project: Project | undefined;
+  locale: DeviceLocale;
+  formatFieldValue: Formatters['formatFieldValue'];
+}
+
+export function createBlankRoom(): RoomText {
+  return { id: randomUUID(), length: { major: '', inches: '' }, width: { major: '', inches: '' } };
+}
+
+function createInitialDraft({ project, locale, formatFieldValue }: DraftOptions): Draft {
+  const { regionCode } = locale;
+  const deviceCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : null;
+  const countryCode = project?.countryCode ?? deviceCountry;
+  const unit = project?.unit ?? (countryCode ? getMarketUnit(countryCode) : 'm2');
+  return {
+    countryCode,
+    areaType: project?.areaType ?? 'town',
+    category: project?.category ?? null,
+    sizeText: project ? formatFieldValue(project.size) : '',
+    unit,
+    finish: project?.finish ?? 'standard',
+    name: project?.name ?? null,
+    rooms: [createBlankRoom()],
+    pitchText: '',
+    pitchUnit: unit === 'ft2' ? 'risePer12' : 'degrees',
+  };
+}
+
+/** Lives as long as the wizard, so each step keeps its values when the user goes back. */
+export function createDraftStore(options: DraftOptions) {
+  const { locale, formatFieldValue } = options;
+  const store = createStore<Draft>(() => createInitialDraft(options));
+
+  /** Converts the size. The rooms were measured in the other unit, so they are cleared. */
+  function setUnit(unit: SizeUnit): void {
+    const draft = store.getState();
+    if (unit === draft.unit) return;
+    const size = parseDecimal(draft.sizeText, locale.decimalSeparator);
+    const sizeText =
+      size === null ? draft.sizeText : formatFieldValue(convertSize(size, draft.unit, unit));
+    store.setState({ unit, sizeText, rooms: [createBlankRoom()] });
+  }
+
+  function setCountry(countryCode: string): void {
+    const previousCountry = store.getState().countryCode;
+    const unit = getMarketUnit(countryCode);
+    // Between two metric markets, a size that the user chose to type in ft² stays in ft².
+    if (!previousCountry || getMarketUnit(previousCountry) !== unit) setUnit(unit);
+    store.setState({ countryCode });
+  }
+
+  function getMeasuredArea({ rooms, category, pitchText, pitchUnit }: Draft): number | null {
+    const pitch = category === 'roofing' ? { text: pitchText, unit: pitchUnit } : null;
+    return measureRooms(rooms, pitch, locale.decimalSeparator);
+  }
+
+  /** Once the measurements are complete, their area becomes the size. */
+  function setMeasurements(changes: Partial<Pick<Draft, 'rooms' | 'pitchText' | 'pitchUnit'>>) {
+    const previousArea = getMeasuredArea(store.getState());
+    const area = getMeasuredArea({ ...store.getState(), ...changes });
+    store.setState(changes);
+    if (area !== null) {
+      store.setState({ sizeText: formatFieldValue(area) });
+    } else if (
+      previousArea !== null &&
+      store.getState().sizeText === formatFieldValue(previousArea)
+    ) {
+      // A total that leaves out an unfinished room must not be saved as the size.
+      store.setState({ sizeText: '' });
+    }
+  }
+
+  function hasChanges(draft: Draft): boolean {
+    return JSON.stringify(draft) !== JSON.stringify(store.getInitialState());
+  }
+
+  return { ...store, setUnit, setCountry, setMeasurements, getMeasuredArea, hasChanges };
+}
+
+export type DraftStore = ReturnType<typeof createDraftStore>;
