@@ -1,0 +1,5 @@
+import { ArticleScreen } from '@/components/settings/ArticleScreen';
+
+export default function SourcesRoute() {
+  return <ArticleScreen name="sources" />;
+}

@@ -1,0 +1,1 @@
+export { AreaStep as default } from '@/components/wizard/AreaStep';

@@ -1,0 +1,1 @@
+export { CategoryStep as default } from '@/components/wizard/CategoryStep';

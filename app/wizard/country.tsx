@@ -1,0 +1,1 @@
+export { CountryStep as default } from '@/components/wizard/CountryStep';

@@ -1,0 +1,1 @@
+export { SizeStep as default } from '@/components/wizard/SizeStep';
