@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AccessibilityInfo } from 'react-native';
 
 import { backupFiles } from './backupFiles';
 import { getDeviceLocale } from './deviceLocale';
@@ -15,5 +16,6 @@ export function createDeviceServices(): Omit<Services, 'billing'> {
     imageLibrary,
     logoFiles,
     backupFiles,
+    screenReader: { moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus') },
   };
 }

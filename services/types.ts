@@ -1,3 +1,5 @@
+import type { HostInstance } from 'react-native';
+
 import type { CropRegion, ImageSize } from '@/domain/logo';
 
 import type { Billing } from './billing';
@@ -67,6 +69,10 @@ export interface BackupFiles {
   pick(): Promise<PickedFile | null>;
 }
 
+export interface ScreenReader {
+  moveFocus(view: HostInstance): void;
+}
+
 export interface Services {
   storage: KeyValueStorage;
   billing: Billing;
@@ -75,4 +81,5 @@ export interface Services {
   imageLibrary: ImageLibrary;
   logoFiles: LogoFiles;
   backupFiles: BackupFiles;
+  screenReader: ScreenReader;
 }

@@ -36,6 +36,10 @@ export function createBlankRoom(): RoomText {
   return { id: randomUUID(), length: { major: '', inches: '' }, width: { major: '', inches: '' } };
 }
 
+function getPitchUnit(countryCode: string | null): PitchUnit {
+  return countryCode === 'US' || countryCode === 'CA' ? 'risePer12' : 'degrees';
+}
+
 function createInitialDraft({ project, locale, formatFieldValue }: DraftOptions): Draft {
   const { regionCode } = locale;
   const deviceCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : null;
@@ -51,7 +55,7 @@ function createInitialDraft({ project, locale, formatFieldValue }: DraftOptions)
     name: project?.name ?? null,
     rooms: [createBlankRoom()],
     pitchText: '',
-    pitchUnit: unit === 'ft2' ? 'risePer12' : 'degrees',
+    pitchUnit: getPitchUnit(countryCode),
   };
 }
 
@@ -76,6 +80,7 @@ export function createDraftStore(options: DraftOptions) {
     // Between two metric markets, a size that the user chose to type in ft² stays in ft².
     if (!previousCountry || getMarketUnit(previousCountry) !== unit) setUnit(unit);
     store.setState({ countryCode });
+    if (store.getState().pitchText === '') store.setState({ pitchUnit: getPitchUnit(countryCode) });
   }
 
   function getMeasuredArea({ rooms, category, pitchText, pitchUnit }: Draft): number | null {

@@ -87,7 +87,7 @@ export function ImportPreview({ backup, onDone }: ImportPreviewProps) {
         renderItem={({ item: { id, name, category, snapshot, updatedAt } }) => (
           <ChoiceRow
             role="checkbox"
-            leading={<CategoryTile category={category} size={44} />}
+            leading={<CategoryTile category={category} size={44} isOnTint />}
             title={name}
             detail={`${formatMoney(snapshot.mid, snapshot.currency)} · ${formatDate(updatedAt)}`}
             isChecked={selectedIds.has(id)}

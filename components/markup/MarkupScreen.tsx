@@ -51,7 +51,9 @@ function MarkupEditor({ project, isEditable }: ProjectProps & { isEditable: bool
         {isEditable && (
           <Column gap="xxs">
             <Slider
-              aria-label={t('markup.slider')}
+              // The native slider does not translate `aria-` props.
+              accessibilityLabel={t('markup.slider')}
+              accessibilityValue={{ text: percent }}
               aria-valuemin={MARKUP_LIMITS.min}
               aria-valuemax={MARKUP_LIMITS.max}
               aria-valuenow={Math.round(markupPct)}

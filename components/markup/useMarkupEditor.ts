@@ -33,16 +33,18 @@ export function useMarkupEditor(project: Project) {
       .then(() => setUnsavedText((current) => (current === savedText ? null : current)));
   }
 
-  function saveTypedText(): void {
-    if (unsavedText !== null && !error) saveMarkup(restingValue);
+  function savePendingMarkup(): void {
+    // A screen reader moves the slider without releasing it.
+    if (dragValue !== null) saveMarkup(dragValue);
+    else if (unsavedText !== null && !error) saveMarkup(restingValue);
   }
 
   // Leaving by gesture does not blur the field first.
-  const saveTypedTextRef = useRef(saveTypedText);
+  const savePendingMarkupRef = useRef(savePendingMarkup);
   useLayoutEffect(() => {
-    saveTypedTextRef.current = saveTypedText;
+    savePendingMarkupRef.current = savePendingMarkup;
   });
-  useFocusEffect(useCallback(() => () => saveTypedTextRef.current(), []));
+  useFocusEffect(useCallback(() => () => savePendingMarkupRef.current(), []));
 
   return {
     markupPct: dragValue ?? restingValue,
@@ -59,7 +61,7 @@ export function useMarkupEditor(project: Project) {
         setDragValue(null);
         setUnsavedText(nextText);
       },
-      onBlur: saveTypedText,
+      onBlur: savePendingMarkup,
     },
   };
 }

@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Header, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { CATEGORY_TONES } from '@/constants/theme';
 import { buildMaterialGuide, PREVIEW_ROW_COUNT, type MaterialRow } from '@/domain/materials';
 import { getMarket } from '@/domain/referenceData';
 import { useAccess } from '@/hooks/useAccess';
@@ -24,12 +25,13 @@ function MaterialItem({ project, row }: ProjectProps & { row: MaterialRow }) {
   return (
     <Column accessible testID="material-row" gap="sm" style={styles.row}>
       <Column gap="xxs">
-        <Text variant="label">{row.name}</Text>
-        <Text variant="caption" tone="secondary">
+        <Text variant="headline">{row.name}</Text>
+        <Text variant="captionBold" tone={CATEGORY_TONES[project.category]}>
           {t('materials.unit', { unit: row.unit })}
         </Text>
       </Column>
       <FigureColumns
+        valueVariant="label"
         figures={[
           {
             label: t('materials.perSizeUnit', { unit: getUnitSymbol(project.unit) }),

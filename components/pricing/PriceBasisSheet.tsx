@@ -18,7 +18,12 @@ import { getUnitSymbol } from '@/i18n/formatters';
 
 import { useChangePriceBasis } from './useChangePriceBasis';
 
-export function PriceBasisSheet({ project }: ProjectProps) {
+type BasisType = PriceBasis['type'] | 'default';
+
+export function PriceBasisSheet({
+  project,
+  initialType,
+}: ProjectProps & { initialType?: BasisType }) {
   const { t } = useTranslation();
   const { formatMoney, formatExactMoney } = useFormatters();
   const changePriceBasis = useChangePriceBasis(project);
@@ -26,7 +31,7 @@ export function PriceBasisSheet({ project }: ProjectProps) {
   const { currency } = getMarket(countryCode);
   const unit = getUnitSymbol(project.unit);
   const savedType = priceBasis?.type ?? 'default';
-  const [type, setType] = useState<typeof savedType>(savedType);
+  const [type, setType] = useState<BasisType>(initialType ?? savedType);
   const rate = useNumberField(
     // A rate that was converted to another unit has more decimals than the field accepts.
     priceBasis?.type === 'customRate' ? roundSize(priceBasis.ratePerUnit) : null,

@@ -13,7 +13,7 @@ import { useContentWidth } from '@/hooks/useContentWidth';
 export const HERO_PADDING = 20;
 const DRAWING_SIZE = 92;
 /** A display-size character with its share of the separators. */
-const AMOUNT_CHARACTER_WIDTH = 26;
+const AMOUNT_CHARACTER_WIDTH = 25;
 
 export function HeroText({ isMuted, style, ...props }: TextProps & { isMuted?: boolean }) {
   return <Text {...props} style={[isMuted ? styles.muted : styles.strong, style]} />;

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { useOpenFeature } from '@/components/access/useOpenFeature';
 import type { ProjectProps } from '@/components/project/ProjectRoute';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/layout';
@@ -63,8 +63,7 @@ export function ReportScreen({ project }: ProjectProps) {
           <Header title={t('features.report.title')}>
             {isTrade && (
               <Row gap="xxs">
-                <IconButton
-                  icon="person-outline"
+                <TextButton
                   label={t('reportPreview.clientDetails')}
                   onPress={() => openSheet(<ClientDetailsSheet project={project} />)}
                 />

@@ -17,7 +17,6 @@ import { Column, Grid, SpreadRow } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
-import { calculateContingency } from '@/domain/estimate';
 import { calculateClientTotals } from '@/domain/markup';
 import { SCHEDULE_TEMPLATES } from '@/domain/referenceData';
 import { useAccess } from '@/hooks/useAccess';
@@ -65,35 +64,19 @@ export function FeatureTiles({ project }: ProjectProps) {
   const { formatPercent } = useFormatters();
   const { formatAmount } = useMoneyFormatter(project);
   const canReadTradeValues = access.tradeTools !== 'locked';
+  const itemCount = SCHEDULE_TEMPLATES[project.category].length;
+  const totals = calculateClientTotals(snapshot, markupPct);
+  const clientTotal = formatAmount(totals.clientTotal);
+  const contingency = `${formatAmount(totals.contingency)} · ${formatPercent(snapshot.contingencyPct / 100)}`;
 
-  const tiles: [ProjectFeature, string][] = [
-    [
-      'schedule',
-      t('result.tiles.schedule', { count: SCHEDULE_TEMPLATES[project.category].length }),
-    ],
-    [
-      'contingency',
-      access.canViewDetails
-        ? `${formatAmount(calculateContingency(snapshot))} · ${formatPercent(snapshot.contingencyPct / 100)}`
-        : t('result.tiles.contingency'),
-    ],
-    ['materials', t('result.tiles.materials')],
-    ['report', t('result.tiles.report')],
-    [
-      'markup',
-      canReadTradeValues && markupPct > 0
-        ? t('result.tiles.clientTotal', {
-            amount: formatAmount(calculateClientTotals(snapshot, markupPct).clientTotal),
-          })
-        : t('result.tiles.markup'),
-    ],
-    [
-      'quotes',
-      canReadTradeValues && quotes.length > 0
-        ? t('result.tiles.quoteCount', { count: quotes.length })
-        : t('result.tiles.quotes'),
-    ],
-  ];
+  const renderTile = (feature: ProjectFeature, detail: string) => (
+    <FeatureTile
+      feature={feature}
+      detail={detail}
+      isLocked={!canOpenFeature(feature, access)}
+      onPress={() => openFeature(feature)}
+    />
+  );
 
   return (
     <>
@@ -106,15 +89,13 @@ export function FeatureTiles({ project }: ProjectProps) {
         />
       )}
       <Grid minCellWidth={130}>
-        {tiles.map(([feature, detail]) => (
-          <FeatureTile
-            key={feature}
-            feature={feature}
-            detail={detail}
-            isLocked={!canOpenFeature(feature, access)}
-            onPress={() => openFeature(feature)}
-          />
-        ))}
+        {renderTile('schedule', t('result.tiles.schedule', { count: itemCount }))}
+        {renderTile(
+          'contingency',
+          access.canViewDetails ? contingency : t('result.tiles.contingency'),
+        )}
+        {renderTile('materials', t('result.tiles.materials'))}
+        {renderTile('report', t('result.tiles.report'))}
       </Grid>
       {!access.canViewDetails && (
         <Column style={styles.link}>
@@ -125,6 +106,21 @@ export function FeatureTiles({ project }: ProjectProps) {
           />
         </Column>
       )}
+      <Notice icon="people" message={t('threeQuotes')} />
+      <Grid minCellWidth={130}>
+        {renderTile(
+          'quotes',
+          canReadTradeValues && quotes.length > 0
+            ? t('result.tiles.quoteCount', { count: quotes.length })
+            : t('result.tiles.quotes'),
+        )}
+        {renderTile(
+          'markup',
+          canReadTradeValues && markupPct > 0
+            ? t('result.tiles.clientTotal', { amount: clientTotal })
+            : t('result.tiles.markup'),
+        )}
+      </Grid>
     </>
   );
 }

@@ -47,7 +47,6 @@ export function ResultScreen({ project }: ProjectProps) {
         <Notice tone="amber" icon="resize" message={t('result.atypicalSize')} />
       )}
       <FeatureTiles project={project} />
-      <Notice icon="people" message={t('threeQuotes')} />
       <SectionTitle>
         {t('result.scope', { category: t(`categories.${project.category}`) })}
       </SectionTitle>

@@ -7,7 +7,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
@@ -21,6 +21,8 @@ import { startEntitlementMonitor } from '@/stores/entitlementMonitor';
 import { AppStack } from './AppStack';
 import { LoadFailureScreen } from './errorScreens';
 
+/** Clears a footer's button and the tab bar. */
+const TOAST_OFFSET = 104;
 const FONT_SOURCES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
 function useEntitlementMonitor(isHydrated: boolean) {
@@ -61,9 +63,16 @@ export function RootLayout() {
             keyboardVerticalOffset={-insets.bottom}
             style={styles.fill}
           >
-            <SheetHost>{status === 'ready' ? <AppStack /> : <LoadFailureScreen />}</SheetHost>
+            <View style={styles.fill}>
+              <SheetHost>{status === 'ready' ? <AppStack /> : <LoadFailureScreen />}</SheetHost>
+              <Toaster
+                position="bottom-center"
+                offset={insets.bottom + TOAST_OFFSET}
+                visibleToasts={2}
+                fullWindowOverlay={false}
+              />
+            </View>
           </KeyboardAvoidingView>
-          <Toaster position="top-center" visibleToasts={2} />
         </ThemeProvider>
       )}
     </GestureHandlerRootView>

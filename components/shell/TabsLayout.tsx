@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -62,7 +63,12 @@ function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View style={[styles.container, { bottom: Math.max(insets.bottom, SPACING.md) }]}>
+    <View style={[styles.container, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
       {/* The row is as tall as the raised button, since Android ignores touches outside a parent. */}
       <View style={styles.row}>
         <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.line }]} />
@@ -102,11 +108,14 @@ export function TabsLayout() {
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: SPACING.lg,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   row: {
     width: '100%',
     maxWidth: 420,

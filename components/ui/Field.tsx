@@ -1,4 +1,12 @@
-import { use, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -88,12 +96,21 @@ export function TextField(props: TextFieldProps) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
 
+  // A field that already has the focus gets no focus event, and must still scroll into view.
+  const focusAndReveal = useEffectEvent(() => {
+    inputRef.current?.focus();
+    setFocusedField(fieldRef.current);
+  });
   useEffect(() => {
-    if (focusRequestCount) inputRef.current?.focus();
+    if (focusRequestCount) focusAndReveal();
   }, [focusRequestCount]);
 
   return (
-    <View ref={fieldRef} collapsable={false}>
+    <View
+      ref={fieldRef}
+      collapsable={false}
+      onLayout={() => isFocused && setFocusedField(fieldRef.current)}
+    >
       <FieldFrame
         label={isLabelHidden ? undefined : label}
         {...{ isOptional, hint, error, isFocused }}

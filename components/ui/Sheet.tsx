@@ -3,13 +3,13 @@ import BottomSheet, {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_DURATION_MS, RADIUS, SIZES, SPACING } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useServices } from '@/hooks/useApp';
 import { useCurrentSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -42,13 +42,14 @@ function Handle() {
 export function Sheet({ title, footer, onRequestClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const { closeSheet, isClosing, isTopmost, availableHeight } = useCurrentSheet();
   const sheetRef = useRef<BottomSheet>(null);
+  const titleRef = useRef<ComponentRef<typeof View>>(null);
   const requestClose = onRequestClose ?? closeSheet;
   const maxHeight = availableHeight - insets.top - SPACING.md - HANDLE_HEIGHT;
-  useAnnouncement(title);
 
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
@@ -62,6 +63,10 @@ export function Sheet({ title, footer, onRequestClose, children }: SheetProps) {
     });
     return () => subscription.remove();
   }, [isTopmost, requestClose]);
+
+  function focusTitle() {
+    if (titleRef.current) screenReader.moveFocus(titleRef.current);
+  }
 
   const canDismissByGesture = onRequestClose === undefined;
   const renderBackdrop = (backdropProps: BottomSheetBackdropProps) => (
@@ -80,6 +85,9 @@ export function Sheet({ title, footer, onRequestClose, children }: SheetProps) {
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      // Fabric would otherwise flatten this view and drop its escape gesture.
+      collapsable={false}
       aria-label={title}
       onAccessibilityEscape={requestClose}
       style={StyleSheet.absoluteFill}
@@ -94,7 +102,9 @@ export function Sheet({ title, footer, onRequestClose, children }: SheetProps) {
         enablePanDownToClose={canDismissByGesture}
         enableContentPanningGesture={false}
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         onClose={closeSheet}
+        onChange={(index) => index === 0 && focusTitle()}
         backdropComponent={renderBackdrop}
         backgroundComponent={null}
         handleComponent={Handle}
@@ -108,12 +118,18 @@ export function Sheet({ title, footer, onRequestClose, children }: SheetProps) {
       >
         <BottomSheetView style={{ maxHeight, paddingBottom: insets.bottom + SPACING.md }}>
           <Row style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
+            <View ref={titleRef} accessible role="heading" style={styles.title}>
+              <Text variant="heading" numberOfLines={3}>
+                {title}
+              </Text>
+            </View>
             <IconButton isFilled icon="close" label={t('actions.close')} onPress={requestClose} />
           </Row>
-          <ScrollArea style={styles.body} contentContainerStyle={styles.content}>
+          <ScrollArea
+            alwaysBounceVertical={false}
+            style={styles.body}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollArea>
           {footer && <View style={styles.footer}>{footer}</View>}

@@ -7,6 +7,7 @@ import { browserBackupFiles } from './browserBackupFiles';
 import { browserImageLibrary } from './browserImageLibrary';
 import { browserLogoFiles } from './browserLogoFiles';
 import { browserPdfExporter } from './browserPdfExporter';
+import { browserScreenReader } from './browserScreenReader';
 
 /** Phones load these modules too, so none of them may use the DOM at import time. */
 export function createBrowserServices(): Omit<Services, 'billing'> {
@@ -17,5 +18,6 @@ export function createBrowserServices(): Omit<Services, 'billing'> {
     imageLibrary: browserImageLibrary,
     logoFiles: browserLogoFiles,
     backupFiles: browserBackupFiles,
+    screenReader: browserScreenReader,
   };
 }

@@ -42,11 +42,11 @@ export const localPrices = {
 export const conversion = {
   rough: 'A rough conversion',
   veryRough: 'A very rough conversion',
-  ppp: 'This is a UK price scaled by the cost of everyday goods and services. Local building prices can be far higher or lower.',
+  ppp: 'This is a UK price scaled by local living costs. Building prices can be far higher or lower.',
   fxFallback:
     'There is no purchasing-power data for this country, so this is a UK price at an exchange rate. Local prices can be several times higher or lower.',
   highInflation: 'Prices here are rising fast, so the figure is probably too low.',
-  advice: 'If you know a local rate, use “Change rate”.',
+  useOwnRate: 'Use your own rate',
 } as const;
 
 export const priceBasis = {

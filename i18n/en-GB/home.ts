@@ -48,7 +48,7 @@ export const home = {
   copySuffix: '(copy)',
   deletion: {
     title: 'Delete this estimate?',
-    message: '“{{name}}” will be removed from this phone. This cannot be undone.',
+    message: '“{{name}}” will be removed for good.',
     quotes_one: 'Its quote will be deleted too.',
     quotes_other: 'Its {{count}} quotes will be deleted too.',
     keepsPass: 'You keep your pass and can use it on another project.',

@@ -129,7 +129,7 @@ export const reportPreview = {
   descriptions: {
     project: 'Your full plan, with the range, schedule and materials.',
     ownCopy: 'Shows your costs and markup. Not for the client.',
-    client: 'Your markup is spread across the lines and never shown.',
+    client: 'Your markup is in the prices and never shown.',
     quoteRequest: 'The same list for each builder to price, with no figures.',
   },
   viewerLabel: 'Report preview',

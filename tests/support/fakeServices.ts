@@ -76,6 +76,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
       share: jest.fn<BackupFiles['share']>(async () => undefined),
       pick: jest.fn<BackupFiles['pick']>(async () => null),
     },
+    screenReader: { moveFocus: jest.fn() },
   } satisfies Services;
 }
 
