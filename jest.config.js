@@ -8,6 +8,7 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/jest.setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/failOnConsole.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
