@@ -1,7 +1,7 @@
-import { useColorScheme } from 'react-native';
+import { use } from 'react';
 
-import { THEMES } from '@/constants/theme';
+import { ThemeContext } from '@/contexts/themeContext';
 
 export function useTheme() {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return use(ThemeContext);
 }

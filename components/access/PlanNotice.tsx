@@ -20,7 +20,7 @@ export function PlanNotice() {
       message={t(`access.${state}.message`)}
       action={{
         label: t(`access.${state}.action`),
-        onPress: () => router.navigate({ pathname: '/upgrade', params: { reason: 'renew' } }),
+        onPress: () => router.navigate('/upgrade'),
       }}
     />
   );

@@ -15,6 +15,7 @@ import type { BackupResult } from '@/domain/backup';
 import { useStores } from '@/hooks/useApp';
 
 import { ImportPreview } from './ImportPreview';
+import { waitForPaint } from './waitForPaint';
 
 interface BackupCardProps {
   icon: IconName;
@@ -66,7 +67,7 @@ export function BackupScreen() {
         <Button
           label={t('backup.export.action')}
           isBusy={exporting.isBusy}
-          onPress={() => exporting.runAction(backupActions.exportBackup)}
+          onPress={() => exporting.runAction(() => waitForPaint().then(backupActions.exportBackup))}
         />
       </BackupCard>
       <BackupCard

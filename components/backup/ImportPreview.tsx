@@ -20,6 +20,7 @@ import { useFormatters, useStores } from '@/hooks/useApp';
 import { playSuccessHaptic } from '@/services/haptics';
 
 import { ImportLimitCard } from './ImportLimitCard';
+import { waitForPaint } from './waitForPaint';
 
 interface ImportPreviewProps {
   backup: Backup;
@@ -55,6 +56,7 @@ export function ImportPreview({ backup, onDone }: ImportPreviewProps) {
   }
 
   const { submit, isBusy } = useSubmitAction(async () => {
+    await waitForPaint();
     await backupActions.importBackup(backup, selectedIds);
     playSuccessHaptic();
     showToast(t('backup.imported'));

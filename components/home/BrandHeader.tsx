@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BrandMark } from '@/components/illustrations/BrandMark';
 import { Badge } from '@/components/ui/Badge';
@@ -9,9 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAccess } from '@/hooks/useAccess';
 
+/** The narrowest window in which the tagline fits on one line. */
+const MIN_TAGLINE_WIDTH = 350;
+
 export function BrandHeader() {
   const { t } = useTranslation();
   const router = useRouter();
+  const { width, fontScale } = useWindowDimensions();
   const tierLabel = t(`tiers.${useAccess().tier}`);
   return (
     <Row>
@@ -20,9 +24,11 @@ export function BrandHeader() {
         <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3} style={styles.name}>
           {t('appName')}
         </Text>
-        <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.3}>
-          {t('tagline')}
-        </Text>
+        {width / fontScale >= MIN_TAGLINE_WIDTH && (
+          <Text variant="caption" tone="secondary">
+            {t('tagline')}
+          </Text>
+        )}
       </Column>
       <Touchable
         aria-label={t('home.planLabel', { tier: tierLabel })}

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
-import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollArea';
+import { getIndexKey, KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollArea';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -39,17 +39,20 @@ function ProjectList({ projects }: { projects: ReadonlyMap<string, Project> }) {
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<ProjectSortOrder>('updated');
   const deferredQuery = useDeferredValue(query);
-  const sortedProjects = sortProjects(projects.values(), useDeferredValue(sortOrder));
+  // A save on another screen must not wait for this list, which is mounted beneath it.
+  const deferredProjects = useDeferredValue(projects);
+  const sortedProjects = sortProjects(deferredProjects.values(), useDeferredValue(sortOrder));
   const categoryLabels = t('categories', { returnObjects: true });
 
   return (
     <FlatList
       {...KEYBOARD_SCROLL_PROPS}
       data={searchProjects(sortedProjects, deferredQuery, categoryLabels)}
+      keyExtractor={getIndexKey}
       renderItem={renderProject}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      windowSize={5}
+      windowSize={3}
       contentContainerStyle={[
         CONTENT_COLUMN_STYLE,
         styles.list,

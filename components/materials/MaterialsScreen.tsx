@@ -12,12 +12,14 @@ import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Header, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { CATEGORY_TONES } from '@/constants/theme';
 import { buildMaterialGuide, PREVIEW_ROW_COUNT, type MaterialRow } from '@/domain/materials';
 import { getMarket } from '@/domain/referenceData';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useApp';
+import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { getUnitSymbol } from '@/i18n/formatters';
+
+const FIRST_RENDER_ROW_COUNT = 6;
 
 function MaterialItem({ project, row }: ProjectProps & { row: MaterialRow }) {
   const { t } = useTranslation();
@@ -26,7 +28,7 @@ function MaterialItem({ project, row }: ProjectProps & { row: MaterialRow }) {
     <Column accessible testID="material-row" gap="sm" style={styles.row}>
       <Column gap="xxs">
         <Text variant="headline">{row.name}</Text>
-        <Text variant="captionBold" tone={CATEGORY_TONES[project.category]}>
+        <Text variant="captionBold" tone="brand">
           {t('materials.unit', { unit: row.unit })}
         </Text>
       </Column>
@@ -53,7 +55,10 @@ export function MaterialsScreen({ project }: ProjectProps) {
   const { formatSize } = useFormatters();
   const { canViewDetails } = useAccess(project.id);
   const rows = buildMaterialGuide(project);
-  const visibleRows = canViewDetails ? rows : rows.slice(0, PREVIEW_ROW_COUNT);
+  const unlockedRows = canViewDetails ? rows : rows.slice(0, PREVIEW_ROW_COUNT);
+  const visibleRows = useIsFirstRender()
+    ? unlockedRows.slice(0, FIRST_RENDER_ROW_COUNT)
+    : unlockedRows;
 
   return (
     <Screen header={<Header title={t('features.materials.title')} />}>
@@ -80,7 +85,7 @@ export function MaterialsScreen({ project }: ProjectProps) {
             <IconTile name="lock-closed" tone="amber" />
             <Column isFlexible gap="xxs">
               <Text variant="label">
-                {t('materials.lockedCount', { count: rows.length - visibleRows.length })}
+                {t('materials.lockedCount', { count: rows.length - unlockedRows.length })}
               </Text>
               <Text variant="caption" tone="secondary">
                 {t('access.lockedTitles.details')}

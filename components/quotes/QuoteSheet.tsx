@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProjectProps } from '@/components/project/ProjectRoute';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Deferred } from '@/components/ui/Deferred';
 import { FieldFrame, NumberField, TextField } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Column } from '@/components/ui/layout';
@@ -114,13 +115,15 @@ export function QuoteSheet({ project, quote }: ProjectProps & { quote?: Quote })
           onChange={(date) => setChoices({ ...choices, receivedOn: date })}
         />
       </FieldFrame>
-      <IncludedItemsField
-        items={items}
-        value={includedItemIds}
-        onChange={(itemIds) => setChoices({ ...choices, includedItemIds: itemIds })}
-      />
-      <TextField isOptional multiline label={t('quotes.form.notes')} {...scopeNotes.inputProps} />
-      {quote && <DeleteQuoteButton projectId={project.id} quote={quote} />}
+      <Deferred>
+        <IncludedItemsField
+          items={items}
+          value={includedItemIds}
+          onChange={(itemIds) => setChoices({ ...choices, includedItemIds: itemIds })}
+        />
+        <TextField isOptional multiline label={t('quotes.form.notes')} {...scopeNotes.inputProps} />
+        {quote && <DeleteQuoteButton projectId={project.id} quote={quote} />}
+      </Deferred>
     </FormSheet>
   );
 }

@@ -4,6 +4,7 @@ import { PlanNotice } from '@/components/access/PlanNotice';
 import type { ProjectProps } from '@/components/project/ProjectRoute';
 import { Button } from '@/components/ui/Button';
 import { GroupedCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
 import { IconTile } from '@/components/ui/Icon';
@@ -72,8 +73,12 @@ export function QuotesScreen({ project }: ProjectProps) {
           message={t('quotes.hint', { count: RECOMMENDED_QUOTE_COUNT - rows.length })}
         />
       )}
-      <InclusionMatrix project={project} rows={rows} />
-      {rows.length > 0 && <Footnote>{t('quotes.note')}</Footnote>}
+      {rows.length > 0 && (
+        <Deferred>
+          <InclusionMatrix project={project} rows={rows} />
+          <Footnote>{t('quotes.note')}</Footnote>
+        </Deferred>
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { LocalPriceCard } from '@/components/pricing/LocalPriceCard';
 import type { ProjectProps } from '@/components/project/ProjectRoute';
 import { TextButton } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { Header, Screen } from '@/components/ui/Screen';
@@ -47,11 +48,13 @@ export function ResultScreen({ project }: ProjectProps) {
         <Notice tone="amber" icon="resize" message={t('result.atypicalSize')} />
       )}
       <FeatureTiles project={project} />
-      <SectionTitle>
-        {t('result.scope', { category: t(`categories.${project.category}`) })}
-      </SectionTitle>
-      <ScopeCard project={project} />
-      <Footnote>{t('notLive')}</Footnote>
+      <Deferred>
+        <SectionTitle>
+          {t('result.scope', { category: t(`categories.${project.category}`) })}
+        </SectionTitle>
+        <ScopeCard project={project} />
+        <Footnote>{t('notLive')}</Footnote>
+      </Deferred>
     </Screen>
   );
 }

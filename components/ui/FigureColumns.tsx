@@ -1,27 +1,20 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Grid } from './layout';
-import { Text } from './Text';
+import { SPACING } from '@/constants/theme';
 
-/** The mean width of a character, for sizing the columns to their text. */
-const CHARACTER_WIDTHS = { caption: 7.6, label: 9.2 };
+import { Text, type TextVariant } from './Text';
 
 interface FigureColumnsProps {
   figures: { label: string; value: string }[];
-  valueVariant?: keyof typeof CHARACTER_WIDTHS;
+  valueVariant?: TextVariant;
 }
 
-/** Small labelled figures side by side, which wrap when they are long. */
+/** Up to three labelled figures side by side. A long one widens its column, or wraps. */
 export function FigureColumns({ figures, valueVariant = 'caption' }: FigureColumnsProps) {
-  const longestLength = Math.max(...figures.map(({ value }) => value.length));
   return (
-    <Grid
-      gap="sm"
-      maxColumnCount={figures.length}
-      minCellWidth={longestLength * CHARACTER_WIDTHS[valueVariant]}
-    >
+    <View style={styles.row}>
       {figures.map(({ label, value }) => (
-        <View key={label}>
+        <View key={label} style={styles.column}>
           <Text variant="caption" tone="secondary">
             {label}
           </Text>
@@ -30,6 +23,11 @@ export function FigureColumns({ figures, valueVariant = 'caption' }: FigureColum
           </Text>
         </View>
       ))}
-    </Grid>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  column: { minWidth: '30%', maxWidth: '100%' },
+});

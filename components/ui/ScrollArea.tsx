@@ -14,6 +14,11 @@ export const KEYBOARD_SCROLL_PROPS = {
   keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
 } as const;
 
+/** Keying rows by index lets a search or a sort update them in place, which is faster than remounting. */
+export function getIndexKey(_item: unknown, index: number): string {
+  return String(index);
+}
+
 /** A scroll view that keeps the focused field in sight when the keyboard shortens it. */
 export function ScrollArea(props: ScrollViewProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
-import { BRAND_COLORS, RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { BRAND_COLORS, RADIUS, SIZES, SPACING, THEMES } from '@/constants/theme';
+import { ThemeContext } from '@/contexts/themeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -19,19 +20,22 @@ interface ToastOptions {
 }
 
 function ToastCard({ message, isError, action }: ToastOptions & { message: string }) {
-  const { colors } = useTheme();
+  // The opposite theme sets the toast apart from the cards beneath it.
+  const inverseTheme = useTheme().scheme === 'dark' ? THEMES.light : THEMES.dark;
   useAnnouncement(message);
   return (
     <View role="alert" style={styles.container}>
-      <Card style={[styles.card, { borderColor: colors.outline }]}>
-        <Icon
-          name={isError ? 'alert-circle' : 'checkmark-circle'}
-          tone={isError ? 'red' : 'green'}
-          size={22}
-        />
-        <Text style={styles.message}>{message}</Text>
-        {action && <TextButton {...action} />}
-      </Card>
+      <ThemeContext value={inverseTheme}>
+        <Card style={styles.card}>
+          <Icon
+            name={isError ? 'alert-circle' : 'checkmark-circle'}
+            tone={isError ? 'red' : 'green'}
+            size={22}
+          />
+          <Text style={styles.message}>{message}</Text>
+          {action && <TextButton {...action} />}
+        </Card>
+      </ThemeContext>
     </View>
   );
 }

@@ -61,6 +61,7 @@ export function UpgradeScreen() {
       return t(access.tier === 'pass' ? 'upgrade.passLimit' : 'upgrade.freeLimit');
     }
     if (feature && feature !== 'newProject') return t(`features.${feature}.benefit`);
+    if (isRenewal) return t('upgrade.renewalReason');
     return t(isTrade ? 'upgrade.tradeActive' : 'upgrade.generalReason');
   }
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
-import { KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollArea';
+import { getIndexKey, KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollArea';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -90,11 +90,11 @@ export function CountryStep() {
       <FlatList
         {...KEYBOARD_SCROLL_PROPS}
         data={markets}
-        keyExtractor={(market) => market.countryCode}
+        keyExtractor={getIndexKey}
         renderItem={renderCountry}
         initialNumToRender={9}
         maxToRenderPerBatch={6}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[CONTENT_COLUMN_STYLE, styles.list]}
         ListHeaderComponent={
           <Column style={styles.header}>

@@ -57,11 +57,21 @@ function FinishForm(answers: Pick<ProjectInput, 'countryCode' | 'category' | 'si
     <WizardStep
       step="finish"
       footer={
-        <Button
-          label={t(project ? 'wizard.finish.saveChanges' : 'wizard.finish.save')}
-          isBusy={isBusy || isSaved}
-          onPress={submit}
-        />
+        <>
+          {' '}
+          <TextField
+            label={t('wizard.finish.name')}
+            selectTextOnFocus
+            value={nameText}
+            onChangeText={(text) => draftStore.setState({ name: text })}
+            {...name.errorProps}
+          />
+          <Button
+            label={t(project ? 'wizard.finish.saveChanges' : 'wizard.finish.save')}
+            isBusy={isBusy || isSaved}
+            onPress={submit}
+          />
+        </>
       }
     >
       <StepTitle step="finish" />
@@ -74,13 +84,6 @@ function FinishForm(answers: Pick<ProjectInput, 'countryCode' | 'category' | 'si
         drawing={FINISH_DRAWINGS[finish]}
         description={t(`wizard.finish.options.${finish}`)}
         effect={effect}
-      />
-      <TextField
-        label={t('wizard.finish.name')}
-        selectTextOnFocus
-        value={nameText}
-        onChangeText={(text) => draftStore.setState({ name: text })}
-        {...name.errorProps}
       />
     </WizardStep>
   );

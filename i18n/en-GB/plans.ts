@@ -66,6 +66,7 @@ export const upgrade = {
     projectSlot: 'Room for more estimates',
   },
   generalReason: 'Pay once for your own project, or subscribe if you price jobs every week.',
+  renewalReason: 'With Trade active again, you can edit everything that you saved.',
   tradeActive: 'You have Trade, which includes everything.',
   freeLimit: 'The free plan keeps one estimate. What you have saved stays, whatever you choose.',
   passLimit: 'The pass keeps two estimates. What you have saved stays, whatever you choose.',

@@ -1,15 +1,19 @@
+import { BRAND_COLORS, THEMES } from '@/constants/theme';
+
+const { colors, tones } = THEMES.light;
+
 /** A report is paper, so it keeps these colours in dark mode too. */
 export const COLORS = {
-  text: '#14202E',
-  secondary: '#5B6878',
-  line: '#DFE5EC',
-  strongLine: '#8793A1',
-  tint: '#F0F4F9',
-  brand: '#24578A',
-  bar: '#8EBDEA',
-  warning: '#7A4B00',
-  warningTint: '#FDF3DC',
-  danger: '#A32018',
+  text: colors.text,
+  secondary: colors.secondary,
+  line: colors.line,
+  strongLine: colors.outline,
+  tint: colors.background,
+  brand: tones.brand.text,
+  bar: BRAND_COLORS.sky,
+  warning: tones.amber.text,
+  warningTint: tones.amber.tint,
+  danger: tones.red.text,
 };
 
 export const FONT_FAMILY = "-apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif";
