@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { FREE_ENTITLEMENT } from '@/domain/entitlement';
 import type { Entitlement } from '@/domain/types';
 import { type Billing, BillingError, type Prices } from '@/services/billing';
 
@@ -38,15 +39,6 @@ export interface FakeBilling extends Billing {
 type Order = { product: 'pass'; projectId: string | null } | { product: 'trade' };
 
 const SAMPLE_PRICES: Prices = { pass: '£9.99', trade: '£14.99' };
-
-const FREE_ENTITLEMENT: Entitlement = {
-  tier: 'free',
-  hasPass: false,
-  hadTradeSubscription: false,
-  passProjectId: null,
-  tradeExpiresAt: null,
-  lastVerifiedAt: null,
-};
 
 function isTradeActive({ tier, tradeExpiresAt }: Entitlement): boolean {
   return tradeExpiresAt === null ? tier === 'trade' : dayjs().isBefore(tradeExpiresAt);

@@ -63,7 +63,9 @@ describe('searchProjects', () => {
     ['hall high', []],
     ['', ['Café', 'Hall']],
   ])('finds for %j the projects %j', (text, expectedNames) => {
-    expect(getNames(searchProjects(projects, text, labels))).toEqual(expectedNames);
+    expect(getNames(searchProjects(projects, text, (category) => labels[category]))).toEqual(
+      expectedNames,
+    );
   });
 });
 

@@ -63,12 +63,12 @@ export function searchMarkets(text: string): MarketRecord[] {
 export function searchProjects(
   projects: Project[],
   text: string,
-  categoryLabels: Record<Project['category'], string>,
+  getCategoryLabel: (category: Project['category']) => string,
 ): Project[] {
   const words = normalizeSearchText(text).split(' ').filter(Boolean);
   if (words.length === 0) return projects;
   const labels = new Map(
-    CATEGORIES.map((category) => [category, normalizeSearchText(categoryLabels[category])]),
+    CATEGORIES.map((category) => [category, normalizeSearchText(getCategoryLabel(category))]),
   );
   return projects.filter((project) =>
     words.every(

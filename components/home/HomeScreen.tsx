@@ -42,12 +42,13 @@ function ProjectList({ projects }: { projects: ReadonlyMap<string, Project> }) {
   // A save on another screen must not wait for this list, which is mounted beneath it.
   const deferredProjects = useDeferredValue(projects);
   const sortedProjects = sortProjects(deferredProjects.values(), useDeferredValue(sortOrder));
-  const categoryLabels = t('categories', { returnObjects: true });
 
   return (
     <FlatList
       {...KEYBOARD_SCROLL_PROPS}
-      data={searchProjects(sortedProjects, deferredQuery, categoryLabels)}
+      data={searchProjects(sortedProjects, deferredQuery, (category) =>
+        t(`categories.${category}`),
+      )}
       keyExtractor={getIndexKey}
       renderItem={renderProject}
       initialNumToRender={4}

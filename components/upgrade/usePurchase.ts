@@ -13,7 +13,6 @@ const NOTICE_STYLES = {
   offline: { tone: 'amber', icon: 'cloud-offline' },
   pending: { tone: 'brand', icon: 'hourglass' },
   nothingToRestore: { tone: 'neutral', icon: 'information-circle' },
-  alreadyOwned: { tone: 'green', icon: 'checkmark-circle' },
 } as const;
 
 /** Starts purchases and restores, and turns each outcome into what the user is told. */
@@ -31,6 +30,8 @@ export function usePurchase(projectId: string | null = null) {
     if (outcome === 'success') {
       playSuccessHaptic();
       showToast(t(`upgrade.success.${action}`));
+    } else if (outcome === 'alreadyOwned') {
+      showToast(t('upgrade.outcomes.alreadyOwned'));
     } else if (outcome === 'refused') {
       refusal.showFailure(undefined, () => startPurchase(action));
     } else {

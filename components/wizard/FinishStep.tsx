@@ -58,7 +58,6 @@ function FinishForm(answers: Pick<ProjectInput, 'countryCode' | 'category' | 'si
       step="finish"
       footer={
         <>
-          {' '}
           <TextField
             label={t('wizard.finish.name')}
             selectTextOnFocus
