@@ -5,12 +5,12 @@ const NOW = '2026-03-10T12:00:00.000Z';
 beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
 afterEach(() => jest.useRealTimers());
 
-test('answers without a timer by default and stamps the current time', async () => {
+test('responds without a timer by default and stamps the current time', async () => {
   const entitlement = await createFakeBilling().getEntitlement();
   expect(entitlement).toMatchObject({ tier: 'free', lastVerifiedAt: NOW });
 });
 
-test('answers only after the delay', async () => {
+test('responds only after the delay', async () => {
   const onResolve = jest.fn();
   createFakeBilling({ delayMs: 500 }).getEntitlement().then(onResolve);
   await jest.advanceTimersByTimeAsync(499);

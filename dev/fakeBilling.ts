@@ -25,7 +25,7 @@ export interface FakeBilling extends Billing {
   /** `offline` fails every call, `refused` purchases and `restore`, the others only purchases. */
   setFailure(code: FakeBillingFailure | null): void;
   /**
-   * Replaces the given fields and notifies listeners. Answers derive `tier` from `hasPass` and
+   * Replaces the given fields and notifies listeners. Responses derive `tier` from `hasPass` and
    * `tradeExpiresAt`; the given `tier` counts only as `trade` with a null expiry, as on Android.
    */
   setEntitlement(fields: Partial<Entitlement>): void;

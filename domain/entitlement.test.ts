@@ -145,8 +145,8 @@ describe('mergeEntitlement', () => {
   const unassignedPass = buildEntitlement('pass');
 
   it('prefers a local move of the pass', () => {
-    const answer = { ...PASS, passProjectId: 'original' };
-    expect(mergeEntitlement(PASS, answer, 'pending').passProjectId).toBe('active');
+    const response = { ...PASS, passProjectId: 'original' };
+    expect(mergeEntitlement(PASS, response, 'pending').passProjectId).toBe('active');
   });
 
   it('puts a new pass on the project that it was bought for', () => {

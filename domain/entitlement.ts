@@ -80,7 +80,7 @@ export function getAccess({ entitlement, projectId, projectCount, now }: AccessQ
   };
 }
 
-/** The next time at which access changes without a new answer from the app store. */
+/** The next time at which access changes without a new response from the app store. */
 export function findNextDeadline(entitlement: Entitlement, now: number): number | null {
   const { lastVerifiedAt, tradeExpiresAt } = entitlement;
   if (lastVerifiedAt === null || getTierInForce(entitlement, now) === 'free') return null;
@@ -89,21 +89,21 @@ export function findNextDeadline(entitlement: Entitlement, now: number): number 
 }
 
 /**
- * Combines the app store's answer with what only this device knows: the project that holds the
+ * Combines the app store's response with what only this device knows: the project that holds the
  * pass, or that a purchase in progress is for, and whether there has ever been a subscription.
  */
 export function mergeEntitlement(
   cached: Entitlement,
-  answer: Entitlement,
+  response: Entitlement,
   pendingPassProjectId: string | null,
 ): Entitlement {
   const passProjectId = cached.hasPass
     ? cached.passProjectId
-    : (pendingPassProjectId ?? answer.passProjectId);
+    : (pendingPassProjectId ?? response.passProjectId);
   return {
-    ...answer,
-    passProjectId: answer.hasPass ? passProjectId : null,
+    ...response,
+    passProjectId: response.hasPass ? passProjectId : null,
     hadTradeSubscription:
-      cached.hadTradeSubscription || answer.hadTradeSubscription || answer.tier === 'trade',
+      cached.hadTradeSubscription || response.hadTradeSubscription || response.tier === 'trade',
   };
 }

@@ -89,6 +89,13 @@ export function calculateEstimate(input: EstimateInput): EstimateSnapshot {
   };
 }
 
+/** The midpoint plus the contingency. */
+export function calculateBudget(
+  snapshot: Pick<EstimateSnapshot, 'mid' | 'contingencyPct'>,
+): number {
+  return snapshot.mid + calculateContingency(snapshot);
+}
+
 export function calculateContingency(
   snapshot: Pick<EstimateSnapshot, 'mid' | 'contingencyPct'>,
 ): number {

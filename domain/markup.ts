@@ -1,4 +1,4 @@
-import { calculateContingency } from './estimate';
+import { calculateBudget, calculateContingency } from './estimate';
 import { allocateByWeights, calculatePercentage } from './money';
 import { buildProjectSchedule } from './schedule';
 import type { EstimateSnapshot, Project } from './types';
@@ -31,7 +31,7 @@ export function calculateClientTotals(
   markupPct: number,
 ): ClientTotals {
   const contingency = calculateContingency(snapshot);
-  const cost = snapshot.mid + contingency;
+  const cost = calculateBudget(snapshot);
   const markupAmount = calculatePercentage(cost, markupPct);
   const clientTotal = cost + markupAmount;
   return { contingency, cost, markupAmount, clientTotal, marginRate: markupAmount / clientTotal };

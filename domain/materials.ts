@@ -19,7 +19,10 @@ export interface MaterialRow {
 
 /** Local currency per baseline pound: the market factor, scaled by the price basis. */
 function calculatePriceFactor(input: EstimateInput): number {
-  const baselineRate = adjustRate(Big(getCostRate(input.category, input.finish).gbpPerM2), input);
+  const gbpPerM2 = Big(getCostRate(input.category, input.finish).gbpPerM2);
+  // A custom rate holds no finish or area factor to divide out.
+  const baselineRate =
+    input.priceBasis?.type === 'customRate' ? gbpPerM2 : adjustRate(gbpPerM2, input);
   return calculateRatePerM2(input).div(baselineRate).toNumber();
 }
 

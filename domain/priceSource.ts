@@ -8,7 +8,6 @@ export type PriceSourceType = 'baseline' | 'ppp' | 'fxFallback' | 'localPrices' 
 
 export interface LocalRange {
   low: number;
-  typical: number;
   high: number;
   sourceCount: number;
   dataYear: number;
@@ -37,7 +36,6 @@ export function calculateLocalRange(input: EstimateInput): LocalRange | null {
   const widenedHigh = calculateLocalCost(typicalRate.times(RANGE_FACTORS.high));
   return {
     low: Math.min(calculateLocalCost(Big(localRate.lowPerM2)), widenedLow),
-    typical: calculateLocalCost(typicalRate),
     high: Math.max(calculateLocalCost(Big(localRate.highPerM2)), widenedHigh),
     sourceCount: localRate.sourceCount,
     dataYear: localRate.dataYear,

@@ -38,7 +38,7 @@ export function applyPriceBasis(project: Project, priceBasis: PriceBasis | undef
 }
 
 /** A rate belongs to one country and one kind of work, so changing either resets the basis. */
-export function carryPriceBasis(project: Project, input: ProjectInput): PriceBasis | undefined {
+export function resolvePriceBasis(project: Project, input: ProjectInput): PriceBasis | undefined {
   const { priceBasis } = project;
   if (input.countryCode !== project.countryCode || input.category !== project.category) {
     return undefined;
@@ -48,11 +48,23 @@ export function carryPriceBasis(project: Project, input: ProjectInput): PriceBas
   return { type: 'customRate', ratePerUnit: ratePerM2 / UNITS_PER_M2[input.unit] };
 }
 
+function hasPricingChange(project: Project, input: ProjectInput): boolean {
+  return PRICING_FIELDS.some((field) => input[field] !== project[field]);
+}
+
+/** Goes back to the basis of `previous`, with its saved figures unless an input has changed since. */
+export function restorePriceBasis(project: Project, previous: Project): Project {
+  return hasPricingChange(previous, project)
+    ? applyPriceBasis(project, resolvePriceBasis(previous, project))
+    : { ...project, priceBasis: previous.priceBasis, snapshot: previous.snapshot };
+}
+
 /** Reprices only when a pricing input changed. */
 export function applyProjectInput(project: Project, input: ProjectInput): Project {
   const updated = { ...project, ...pickInputFields(input) };
-  const hasPricingChange = PRICING_FIELDS.some((field) => input[field] !== project[field]);
-  return hasPricingChange ? applyPriceBasis(updated, carryPriceBasis(project, input)) : updated;
+  return hasPricingChange(project, input)
+    ? applyPriceBasis(updated, resolvePriceBasis(project, input))
+    : updated;
 }
 
 /** The estimate from the bundled data, when that data is newer and gives another figure. */

@@ -48,7 +48,8 @@ export function addExcludedTax(amount: number, excludedTaxPct: number | null): n
 
 function findCheapestChange(rows: ComparedQuote[]): QuoteComparison['cheapestChange'] {
   const [asEntered] = rows;
-  if (!asEntered) return null;
+  // Unknown coverage could hide the missing items that decide it.
+  if (!asEntered || rows.some((row) => row.needsReview)) return null;
   const likeForLike = rows.reduce((cheapest, row) =>
     row.likeForLikeAmount < cheapest.likeForLikeAmount ? row : cheapest,
   );

@@ -69,7 +69,7 @@ export function getCustomRateRule(input: EstimateInput): NumberRule {
 }
 
 /** Counts code points, so an emoji is one character and not two. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return [...text].length;
 }
 

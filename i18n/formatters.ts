@@ -76,8 +76,8 @@ export function createFormatters(locale: { languageTag: string; decimalSeparator
     formatPercent: (rate: number, maxDecimals = 1) =>
       applyNumberFormat(rate, { style: 'percent', maximumFractionDigits: maxDecimals }),
 
-    formatSize: (size: number, unit: AreaUnit) =>
-      `${formatNumber(size)}\u00a0${UNIT_SYMBOLS[unit]}`,
+    formatSize: (size: number, unit: AreaUnit, maxDecimals?: number) =>
+      `${formatNumber(size, maxDecimals)}\u00a0${UNIT_SYMBOLS[unit]}`,
 
     /** Text for a number field, which the parser reads back as the same value. */
     formatFieldValue: (value: number) => String(value).replace('.', locale.decimalSeparator),

@@ -19,7 +19,7 @@ export interface Prices {
 
 /**
  * The app stores' billing. Every method rejects with a `BillingError`. An entitlement is the
- * store's complete answer at that moment; `mergeEntitlement` combines it with the cache.
+ * store's complete response at that moment; `mergeEntitlement` combines it with the cache.
  */
 export interface Billing {
   getEntitlement(): Promise<Entitlement>;

@@ -56,7 +56,7 @@ describe('connection', () => {
     'restore',
     'getPrices',
     'openSubscriptionSettings',
-  ])('%s rejects offline although the store would answer', async (method) => {
+  ])('%s rejects offline although the store would response', async (method) => {
     getNetworkStateAsync.mockResolvedValue({ isConnected: false, isInternetReachable: false });
     await expectErrorCode(billing[method](null), 'offline');
   });
@@ -100,7 +100,7 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toMatchObject({ tier: 'trade', hasPass: true });
   });
 
-  test('rejects instead of answering free when the query fails', async () => {
+  test('rejects instead of responseing free when the query fails', async () => {
     store.nativeModule.getAvailableItems.mockRejectedValueOnce(new Error('service-error'));
     await expectErrorCode(billing.getEntitlement(), 'refused');
   });
@@ -136,13 +136,13 @@ describe('getEntitlement', () => {
 });
 
 describe('purchase', () => {
-  test('only the answer of buyPass names the project', async () => {
+  test('only the response of buyPass names the project', async () => {
     const entitlement = await billing.buyPass('kitchen');
     expect(entitlement).toMatchObject({ tier: 'pass', hasPass: true, passProjectId: 'kitchen' });
     expect((await billing.getEntitlement()).passProjectId).toBeNull();
   });
 
-  test('subscribing keeps an owned pass in the answer', async () => {
+  test('subscribing keeps an owned pass in the response', async () => {
     store.addPurchase(PASS_ID);
     expect(await billing.subscribeTrade()).toMatchObject({ tier: 'trade', hasPass: true });
   });
@@ -166,7 +166,7 @@ describe('purchase', () => {
     expect(store.finishMock).not.toHaveBeenCalled();
   });
 
-  test('resolves when the store answers with the pass already owned', async () => {
+  test('resolves when the store responds with the pass already owned', async () => {
     store.addPurchase(PASS_ID);
     expect(await billing.buyPass('loft')).toMatchObject({ hasPass: true, passProjectId: 'loft' });
   });
@@ -215,7 +215,7 @@ describe('purchase', () => {
     expect(store.getFinishedProductIds()).toEqual([PASS_ID]);
   });
 
-  test('stays in the answers while the list is stale', async () => {
+  test('stays in the responses while the list is stale', async () => {
     store.isListStale = true;
     expect((await billing.subscribeTrade()).tier).toBe('trade');
     expect((await billing.getEntitlement()).tier).toBe('trade');

@@ -23,7 +23,7 @@ import {
   runPurchaseFlow,
 } from './iap/transactions';
 
-/** Both stores answer from a local cache while offline, which must not count as verification. */
+/** Both stores respond from a local cache while offline, which must not count as verification. */
 async function assertOnline(): Promise<void> {
   const { isConnected, isInternetReachable } = await getNetworkStateAsync();
   if (isConnected === false || isInternetReachable === false) throw new BillingError('offline');
@@ -86,7 +86,7 @@ export function createIapBilling(): Billing {
     grantPurchase(purchase);
     getEntitlement().then(
       (entitlement) => listeners.forEach((listener) => listener(entitlement)),
-      // A partial answer would revoke the other product. The next check reports the purchase.
+      // A partial response would revoke the other product. The next check reports the purchase.
       () => {},
     );
   }

@@ -23,7 +23,7 @@ export function createBackupActions(
 ) {
   async function buildBackup(): Promise<Backup> {
     const { logoFileName: _logoFileName, updatedAt, ...details } = businessStore.getState().profile;
-    const logoBase64 = await businessStore.readLogo();
+    const logoBase64 = await businessStore.readLogo().catch(() => null);
     return {
       exportedAt: new Date().toISOString(),
       projects: [...projectStore.getState().projects.values()],
@@ -38,10 +38,13 @@ export function createBackupActions(
   }
 
   return {
-    async exportBackup(): Promise<void> {
-      const text = serializeBackup(await runExclusive(buildBackup));
+    /** An unreadable logo must not keep the projects out of a backup, so it is only reported. */
+    async exportBackup(): Promise<{ isLogoMissing: boolean }> {
+      const backup = await runExclusive(buildBackup);
       const fileName = `Quoin backup ${dayjs().format(CALENDAR_DATE_FORMAT)}.json`;
-      await services.backupFiles.share(fileName, text);
+      await services.backupFiles.share(fileName, serializeBackup(backup));
+      const hasLogo = businessStore.getState().profile.logoFileName !== null;
+      return { isLogoMissing: hasLogo && !backup.business?.logoBase64 };
     },
 
     /** Returns `null` when the user cancels. It changes nothing. */

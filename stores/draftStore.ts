@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
 import type { PitchUnit } from '@/domain/measurement';
-import { parseDecimal } from '@/domain/parseDecimal';
+import { parseTypedNumber } from '@/domain/parseDecimal';
 import { isSupportedCountry } from '@/domain/referenceData';
 import { measureRooms, type RoomText } from '@/domain/rooms';
-import { convertSize, getMarketUnit } from '@/domain/size';
+import { convertSize, getMarketUnit, SIZE_DECIMALS } from '@/domain/size';
 import type { AreaType, Category, Finish, Project, SizeUnit } from '@/domain/types';
 import type { Formatters } from '@/i18n/formatters';
 import type { DeviceLocale } from '@/services/types';
@@ -64,14 +64,26 @@ export function createDraftStore(options: DraftOptions) {
   const { locale, formatFieldValue } = options;
   const store = createStore<Draft>(() => createInitialDraft(options));
 
-  /** Converts the size. The rooms were measured in the other unit, so they are cleared. */
+  /** What was entered in the other unit, and the text that its size was converted to. */
+  let otherUnitInput: { sizeText: string; convertedText: string; rooms: RoomText[] } | undefined;
+
+  /** Text that the size field would refuse stays as typed, so converting cannot make it valid. */
+  function convertSizeText({ sizeText, unit }: Draft, nextUnit: SizeUnit): string {
+    const typed = parseTypedNumber(sizeText, locale.decimalSeparator);
+    if (!typed || typed.decimalCount > SIZE_DECIMALS) return sizeText;
+    return formatFieldValue(convertSize(typed.value, unit, nextUnit));
+  }
+
+  /** Converts the size. Switching back restores the rooms, and the exact size unless it was edited. */
   function setUnit(unit: SizeUnit): void {
     const draft = store.getState();
     if (unit === draft.unit) return;
-    const size = parseDecimal(draft.sizeText, locale.decimalSeparator);
     const sizeText =
-      size === null ? draft.sizeText : formatFieldValue(convertSize(size, draft.unit, unit));
-    store.setState({ unit, sizeText, rooms: [createBlankRoom()] });
+      otherUnitInput?.convertedText === draft.sizeText
+        ? otherUnitInput.sizeText
+        : convertSizeText(draft, unit);
+    store.setState({ unit, sizeText, rooms: otherUnitInput?.rooms ?? [createBlankRoom()] });
+    otherUnitInput = { sizeText: draft.sizeText, convertedText: sizeText, rooms: draft.rooms };
   }
 
   function setCountry(countryCode: string): void {

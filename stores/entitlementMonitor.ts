@@ -17,7 +17,7 @@ export function startEntitlementMonitor(store: EntitlementStore, billing: Billin
     const deadline = findNextDeadline(entitlement, now);
     if (deadline !== null) deadlineTimer = setTimeout(store.refresh, deadline - Date.now());
   });
-  const unsubscribeFromBilling = billing.addEntitlementListener(store.applyAnswer);
+  const unsubscribeFromBilling = billing.addEntitlementListener(store.applyResponse);
   const appStateSubscription = AppState.addEventListener('change', (status) => {
     if (status === 'active') void store.refresh();
   });

@@ -75,37 +75,37 @@ describe('refresh', () => {
     expect(services.storage.writtenBatches).toEqual([]);
   });
 
-  it('discards an answer that a purchase has overtaken', async () => {
+  it('discards a response that a purchase has overtaken', async () => {
     const { entitlementStore, services } = await launchStores();
     services.billing.setDelay(1000);
     void entitlementStore.refresh();
-    await entitlementStore.applyAnswer(buildEntitlement('trade'));
+    await entitlementStore.applyResponse(buildEntitlement('trade'));
     await jest.runAllTimersAsync();
     expect(entitlementStore.getState().entitlement.tier).toBe('trade');
   });
 });
 
-describe('an answer that cannot be written', () => {
-  async function applyUnsavedAnswer() {
+describe('a response that cannot be written', () => {
+  async function applyUnsavedResponse() {
     const stores = await launchStores();
     stores.services.storage.setFailure('write', true);
-    await stores.entitlementStore.applyAnswer(buildEntitlement('trade'));
+    await stores.entitlementStore.applyResponse(buildEntitlement('trade'));
     stores.services.storage.setFailure('write', false);
     return stores;
   }
 
   it('is granted and reported', async () => {
-    const { entitlementStore } = await applyUnsavedAnswer();
+    const { entitlementStore } = await applyUnsavedResponse();
     expect(entitlementStore.getState()).toMatchObject({
       entitlement: { tier: 'trade' },
-      hasUnsavedAnswer: true,
+      hasUnsavedResponse: true,
     });
   });
 
   it('is written by a retry', async () => {
-    const { entitlementStore, services } = await applyUnsavedAnswer();
+    const { entitlementStore, services } = await applyUnsavedResponse();
     await entitlementStore.saveCache();
-    expect(entitlementStore.getState().hasUnsavedAnswer).toBe(false);
+    expect(entitlementStore.getState().hasUnsavedResponse).toBe(false);
     expect(getProjectAccess(await relaunchStores(services)).tier).toBe('trade');
   });
 });

@@ -20,8 +20,8 @@ type Cache = v.InferOutput<typeof CacheSchema>;
 interface EntitlementState extends Cache {
   /** The time at which screens evaluate access. */
   now: number;
-  /** The app store's last answer is in force, but writing it failed. */
-  hasUnsavedAnswer: boolean;
+  /** The app store's last response is in force, but writing it failed. */
+  hasUnsavedResponse: boolean;
   unreadableReasons: UnreadableReason[];
 }
 
@@ -31,7 +31,7 @@ export function createEntitlementStore(context: StoreContext) {
     entitlement: FREE_ENTITLEMENT,
     pendingPassProjectId: null,
     now: Date.now(),
-    hasUnsavedAnswer: false,
+    hasUnsavedResponse: false,
     unreadableReasons: [],
   }));
   const repository = createRecordRepository({
@@ -40,46 +40,46 @@ export function createEntitlementStore(context: StoreContext) {
     schema: CacheSchema,
     getId: () => 'cache',
   });
-  let answerCount = 0;
-  /** An answer that arrived while hydration had failed. */
-  let deferredAnswer: Entitlement | null = null;
+  let responseCount = 0;
+  /** A response that arrived while hydration had failed. */
+  let deferredResponse: Entitlement | null = null;
 
   async function commitCache(changes: Partial<Cache>): Promise<void> {
     await repository.saveAll([{ ...store.getState(), ...changes }]);
     const unreadableReasons = repository.getUnreadableReasons();
-    store.setState({ ...changes, hasUnsavedAnswer: false, unreadableReasons });
+    store.setState({ ...changes, hasUnsavedResponse: false, unreadableReasons });
   }
 
   /** What was paid for is granted even when the cache cannot be written. */
-  function applyAnswer(answer: Entitlement): Promise<void> {
-    answerCount += 1;
-    deferredAnswer = null;
+  function applyResponse(response: Entitlement): Promise<void> {
+    responseCount += 1;
+    deferredResponse = null;
     return runExclusive(async () => {
       const { entitlement, pendingPassProjectId } = store.getState();
       store.setState({
-        entitlement: mergeEntitlement(entitlement, answer, pendingPassProjectId),
-        pendingPassProjectId: answer.hasPass ? null : pendingPassProjectId,
+        entitlement: mergeEntitlement(entitlement, response, pendingPassProjectId),
+        pendingPassProjectId: response.hasPass ? null : pendingPassProjectId,
         now: Date.now(),
       });
-      await commitCache({}).catch(() => store.setState({ hasUnsavedAnswer: true }));
+      await commitCache({}).catch(() => store.setState({ hasUnsavedResponse: true }));
     }).catch((error: unknown) => {
       if (!(error instanceof ActionError)) throw error;
-      deferredAnswer = answer;
+      deferredResponse = response;
     });
   }
 
   /** Re-evaluates access and asks the app store. A failed check leaves the cache as it is. */
   async function refresh(): Promise<void> {
     store.setState({ now: Date.now() });
-    const initialAnswerCount = answerCount;
-    const answer = await services.billing.getEntitlement().catch(() => null);
-    // A purchase that completed during the check is newer than this answer.
-    if (answer && answerCount === initialAnswerCount) await applyAnswer(answer);
+    const initialResponseCount = responseCount;
+    const response = await services.billing.getEntitlement().catch(() => null);
+    // A purchase that completed during the check is newer than this response.
+    if (response && responseCount === initialResponseCount) await applyResponse(response);
   }
 
   return {
     ...store,
-    applyAnswer,
+    applyResponse,
     refresh,
 
     async load(keys: readonly string[]) {
@@ -87,7 +87,7 @@ export function createEntitlementStore(context: StoreContext) {
       const unreadableReasons = repository.getUnreadableReasons();
       store.setState({ ...cache, now: Date.now(), unreadableReasons });
       // The queue runs it after hydration, so awaiting it here would deadlock.
-      if (deferredAnswer) void applyAnswer(deferredAnswer);
+      if (deferredResponse) void applyResponse(deferredResponse);
     },
 
     saveCache: () => runExclusive(() => commitCache({})),

@@ -67,7 +67,7 @@ describe('failed hydration', () => {
     expect(listProjects(stores)).toEqual(buildProjects(3));
   });
 
-  it('applies the answer that the app store gave before the retry', async () => {
+  it('applies the response that the app store gave before the retry', async () => {
     const { services, entitlementStore, hydrationStore } =
       await launchWithReadFailure(createFakeServices());
     services.billing.setEntitlement({ hasPass: true });

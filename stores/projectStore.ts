@@ -7,6 +7,7 @@ import {
   applyProjectInput,
   createProject,
   getNextTimestamp,
+  restorePriceBasis,
   type ProjectInput,
 } from '@/domain/project';
 import { ProjectSchema } from '@/domain/schemas';
@@ -108,6 +109,9 @@ export function createProjectStore(context: StoreContext, getDefaultMarkup: () =
     /** Reprices with the bundled data. */
     setPriceBasis: (id: string, priceBasis: PriceBasis | undefined) =>
       updateProject(id, (project) => applyPriceBasis(project, priceBasis)),
+
+    undoPriceBasis: (previous: Project) =>
+      updateProject(previous.id, (project) => restorePriceBasis(project, previous)),
 
     deleteProject: (id: string) =>
       runExclusive(async () => {

@@ -14,7 +14,8 @@ async function launch({ delayMs = 0, failure = null, entitlement } = {}) {
 }
 
 /** The real app stores report a pass without a project. */
-const reportPass = ({ entitlementStore }) => entitlementStore.applyAnswer(buildEntitlement('pass'));
+const reportPass = ({ entitlementStore }) =>
+  entitlementStore.applyResponse(buildEntitlement('pass'));
 
 describe('a purchase', () => {
   it('puts the pass on its project', async () => {

@@ -20,9 +20,9 @@ export function createPurchaseStore(billing: Billing, entitlementStore: Entitlem
 
   async function applyBillingResult(request: Promise<Entitlement>): Promise<PurchaseOutcome> {
     try {
-      const answer = await request;
-      await entitlementStore.applyAnswer(answer);
-      return answer.tier === 'free' ? 'nothingToRestore' : 'success';
+      const response = await request;
+      await entitlementStore.applyResponse(response);
+      return response.tier === 'free' ? 'nothingToRestore' : 'success';
     } catch (error) {
       const code = error instanceof BillingError ? error.code : 'refused';
       if (code === 'alreadyOwned') await entitlementStore.refresh();

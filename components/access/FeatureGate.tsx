@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/Icon';
-import { Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
 import { useAccess } from '@/hooks/useAccess';
 
-import { canOpenFeature, FEATURES, type Feature } from './features';
+import { canOpenFeature, FEATURES, type ScreenFeature } from './features';
 import { UnlockButton } from './UnlockButton';
 
 interface FeatureGateProps {
-  feature: Exclude<Feature, 'newProject'>;
+  feature: ScreenFeature;
   projectId?: string | null;
   children: ReactNode;
 }

@@ -10,7 +10,7 @@ interface FeatureDefinition {
   tone: Tone;
 }
 
-/** The screens that a plan can lock. */
+/** What a plan can lock. */
 export const FEATURES = {
   schedule: { requirement: 'details', icon: 'list', tone: 'brand' },
   contingency: { requirement: 'details', icon: 'umbrella', tone: 'amber' },
@@ -19,11 +19,13 @@ export const FEATURES = {
   markup: { requirement: 'tradeTools', icon: 'trending-up', tone: 'green' },
   quotes: { requirement: 'tradeTools', icon: 'git-compare', tone: 'purple' },
   business: { requirement: 'tradeTools', icon: 'briefcase', tone: 'purple' },
+  duplicateProject: { requirement: 'projectSlot', icon: 'copy', tone: 'teal' },
   newProject: { requirement: 'projectSlot', icon: 'add-circle', tone: 'brand' },
 } as const satisfies Record<string, FeatureDefinition>;
 
 export type Feature = keyof typeof FEATURES;
-export type ProjectFeature = Exclude<Feature, 'business' | 'newProject'>;
+export type ScreenFeature = Exclude<Feature, 'newProject' | 'duplicateProject'>;
+export type ProjectFeature = Exclude<ScreenFeature, 'business'>;
 
 export function isFeature(value: unknown): value is Feature {
   return Object.keys(FEATURES).some((feature) => feature === value);
@@ -50,6 +52,7 @@ export function canUnlockWithOwnedPass(feature: Feature, access: Access): boolea
 
 export function getFeatureHref(feature: Feature, projectId: string | null): Href {
   if (feature === 'newProject') return '/wizard/country';
+  if (feature === 'duplicateProject') return { pathname: '/', params: { duplicateId: projectId } };
   if (feature === 'business') return '/business';
   return { pathname: `/project/[id]/${feature}`, params: { id: projectId ?? '' } };
 }

@@ -8,8 +8,10 @@ import { Footnote } from '@/components/ui/Footnote';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/toast';
 import { useAction } from '@/components/ui/useAction';
 import type { BackupResult } from '@/domain/backup';
 import { useStores } from '@/hooks/useApp';
@@ -45,9 +47,15 @@ export function BackupScreen() {
   const { t } = useTranslation();
   const { backupActions, projectStore } = useStores();
   const count = useStore(projectStore, (state) => state.projects.size);
-  const exporting = useAction(t('backup.export.failure'));
-  const picking = useAction(t('backup.import.failure'));
+  const exportAction = useAction(t('backup.export.failure'));
+  const pickAction = useAction(t('backup.import.failure'));
   const [result, setResult] = useState<BackupResult | null>(null);
+
+  async function exportBackup() {
+    await waitForPaint();
+    const { isLogoMissing } = await backupActions.exportBackup();
+    if (isLogoMissing) showToast(t('backup.export.withoutLogo'), { isError: true });
+  }
 
   async function pickBackup() {
     setResult(null);
@@ -66,8 +74,8 @@ export function BackupScreen() {
       >
         <Button
           label={t('backup.export.action')}
-          isBusy={exporting.isBusy}
-          onPress={() => exporting.runAction(() => waitForPaint().then(backupActions.exportBackup))}
+          isBusy={exportAction.isBusy}
+          onPress={() => exportAction.runAction(exportBackup)}
         />
       </BackupCard>
       <BackupCard
@@ -86,8 +94,8 @@ export function BackupScreen() {
         <Button
           variant="outline"
           label={t('backup.import.action')}
-          isBusy={picking.isBusy}
-          onPress={() => picking.runAction(pickBackup)}
+          isBusy={pickAction.isBusy}
+          onPress={() => pickAction.runAction(pickBackup)}
         />
       </BackupCard>
       <Footnote>{t('backup.note')}</Footnote>

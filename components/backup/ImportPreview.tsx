@@ -10,7 +10,8 @@ import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Footnote } from '@/components/ui/Footnote';
 import { Column } from '@/components/ui/layout';
 import { MoneyRow } from '@/components/ui/MoneyRow';
-import { CONTENT_COLUMN_STYLE, Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/toast';
 import { useSubmitAction } from '@/components/ui/useAction';
 import { SPACING } from '@/constants/theme';
@@ -21,6 +22,8 @@ import { playSuccessHaptic } from '@/services/haptics';
 
 import { ImportLimitCard } from './ImportLimitCard';
 import { waitForPaint } from './waitForPaint';
+
+const MAX_LISTED_NAMES = 5;
 
 interface ImportPreviewProps {
   backup: Backup;
@@ -34,25 +37,29 @@ export function ImportPreview({ backup, onDone }: ImportPreviewProps) {
   const projects = useStore(projectStore, (state) => state.projects);
   const profile = useStore(businessStore, (state) => state.profile);
   const { remainingProjectCount } = useAccess();
-  const [toggledIds, setToggledIds] = useState<ReadonlySet<string>>(new Set());
+  const [choice, setChoice] = useState<{ ids: ReadonlySet<string>; isOverLimit: boolean }>();
 
   const { added, updated, unchangedCount, business } = planImport(backup, projects, profile);
-  // Everything is selected when it all fits, and nothing otherwise; a tap reverses that default.
   const isOverLimit = added.length > remainingProjectCount;
-  const [wasOverLimit, setWasOverLimit] = useState(isOverLimit);
-  if (wasOverLimit !== isOverLimit) {
-    setWasOverLimit(isOverLimit);
-    setToggledIds(new Set());
-  }
-  const selectedIds = new Set(
-    added.map(({ id }) => id).filter((id) => toggledIds.has(id) === isOverLimit),
-  );
+  const defaultIds = new Set(isOverLimit ? [] : added.map(({ id }) => id));
+  // A choice that was made within a limit no longer applies once an upgrade lifts it.
+  const selectedIds = choice?.isOverLimit === isOverLimit ? choice.ids : defaultIds;
   const hasChanges = selectedIds.size > 0 || updated.length > 0 || business !== null;
 
   function toggleProject(id: string) {
-    const nextIds = new Set(toggledIds);
-    if (!nextIds.delete(id)) nextIds.add(id);
-    setToggledIds(nextIds);
+    const nextIds = new Set(selectedIds);
+    if (selectedIds.has(id)) nextIds.delete(id);
+    else nextIds.add(id);
+    setChoice({ ids: nextIds, isOverLimit });
+  }
+
+  function listUpdatedNames(): string | undefined {
+    const names = updated
+      .slice(0, MAX_LISTED_NAMES)
+      .map(({ name }) => name)
+      .join(', ');
+    const count = updated.length - MAX_LISTED_NAMES;
+    return count > 0 ? t('backup.preview.updatedNames', { names, count }) : names || undefined;
   }
 
   const { submit, isBusy } = useSubmitAction(async () => {
@@ -102,7 +109,11 @@ export function ImportPreview({ backup, onDone }: ImportPreviewProps) {
             <GroupedCard>
               <MoneyRow label={t('backup.preview.date')} value={formatDate(backup.exportedAt)} />
               <MoneyRow label={t('backup.preview.added')} value={formatNumber(selectedIds.size)} />
-              <MoneyRow label={t('backup.preview.updated')} value={formatNumber(updated.length)} />
+              <MoneyRow
+                label={t('backup.preview.updated')}
+                detail={listUpdatedNames()}
+                value={formatNumber(updated.length)}
+              />
               <MoneyRow
                 label={t('backup.preview.unchanged')}
                 value={formatNumber(unchangedCount)}

@@ -63,12 +63,12 @@ export function CropEditor({ image, crop, onChange }: CropEditorProps) {
   });
 
   return (
-    <View aria-hidden style={[styles.stage, { backgroundColor: colors.fill }]}>
+    <View aria-hidden style={[styles.container, { backgroundColor: colors.fill }]}>
       <View style={styles.canvas}>
         <Image source={{ uri: image.uri }} style={[styles.image, imageSize]} />
         <View
           style={[
-            styles.shade,
+            styles.overlay,
             imageSize,
             {
               borderLeftWidth: left,
@@ -97,7 +97,7 @@ export function CropEditor({ image, crop, onChange }: CropEditorProps) {
               },
             ]}
           >
-            <View style={[styles.knob, { backgroundColor: colors.brand }]} />
+            <View style={[styles.handle, { backgroundColor: colors.brand }]} />
           </DragSurface>
         ))}
       </View>
@@ -106,10 +106,15 @@ export function CropEditor({ image, crop, onChange }: CropEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', borderRadius: RADIUS.lg },
+  container: { alignItems: 'center', borderRadius: RADIUS.lg },
   canvas: { padding: MARGIN },
   image: { backgroundColor: BRAND_COLORS.white },
-  shade: { position: 'absolute', left: MARGIN, top: MARGIN, borderColor: `${BRAND_COLORS.ink}99` },
+  overlay: {
+    position: 'absolute',
+    left: MARGIN,
+    top: MARGIN,
+    borderColor: `${BRAND_COLORS.ink}99`,
+  },
   area: { position: 'absolute', borderWidth: 2 },
   corner: {
     position: 'absolute',
@@ -118,7 +123,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: {
+  handle: {
     width: 20,
     height: 20,
     borderRadius: RADIUS.full,

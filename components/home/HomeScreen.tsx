@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
-import { getIndexKey, KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollArea';
+import { getIndexKey, KEYBOARD_SCROLL_PROPS } from '@/components/ui/scrollProps';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -24,6 +24,7 @@ import { BrandHeader } from './BrandHeader';
 import { ProjectCard } from './ProjectCard';
 import { SortSheet } from './SortSheet';
 import { StorageNotices } from './StorageNotices';
+import { useDuplicateRequest } from './useDuplicateRequest';
 import { Welcome } from './Welcome';
 
 const MIN_SEARCHABLE_COUNT = 3;
@@ -90,6 +91,7 @@ function ProjectList({ projects }: { projects: ReadonlyMap<string, Project> }) {
 
 export function HomeScreen() {
   const projects = useStore(useStores().projectStore, (state) => state.projects);
+  useDuplicateRequest();
   if (projects.size === 0) {
     return (
       <Screen header={<BrandHeader />} bottomOffset={TAB_BAR_OFFSET}>

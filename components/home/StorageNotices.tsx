@@ -10,7 +10,7 @@ export function StorageNotices() {
   const { t } = useTranslation();
   const { projectStore, businessStore, entitlementStore } = useStores();
   const { runAction } = useAction();
-  const hasUnsavedAnswer = useStore(entitlementStore, (state) => state.hasUnsavedAnswer);
+  const hasUnsavedResponse = useStore(entitlementStore, (state) => state.hasUnsavedResponse);
   const reasons = [
     ...useStore(projectStore, (state) => state.unreadableReasons),
     ...useStore(businessStore, (state) => state.unreadableReasons),
@@ -29,7 +29,7 @@ export function StorageNotices() {
           })}
         />
       ))}
-      {hasUnsavedAnswer && (
+      {hasUnsavedResponse && (
         <Notice
           tone="amber"
           icon="warning"

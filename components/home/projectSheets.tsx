@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getUpgradeHref } from '@/components/access/features';
 import type { ProjectProps } from '@/components/project/ProjectRoute';
 import { GroupedCard } from '@/components/ui/Card';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -58,6 +59,20 @@ function NameSheet({ title, initialName, onSave }: NameSheetProps) {
   );
 }
 
+export function DuplicateProjectSheet({ project }: ProjectProps) {
+  const { t } = useTranslation();
+  const { projectStore } = useStores();
+  const suffix = ` ${t('home.copySuffix')}`;
+  const stem = [...project.name].slice(0, TEXT_RULES.projectName.maxLength - suffix.length);
+  return (
+    <NameSheet
+      title={t('home.duplicateTitle')}
+      initialName={stem.join('') + suffix}
+      onSave={(name) => projectStore.duplicateProject(project.id, name)}
+    />
+  );
+}
+
 export function ProjectActionsSheet({ project }: ProjectProps) {
   const { t } = useTranslation();
   const router = useRouter();
@@ -82,20 +97,9 @@ export function ProjectActionsSheet({ project }: ProjectProps) {
   }
 
   function startDuplicate() {
-    if (!canCreateProject) {
-      closeSheet();
-      router.navigate({ pathname: '/upgrade', params: { reason: 'moreProjects' } });
-      return;
-    }
-    const suffix = ` ${t('home.copySuffix')}`;
-    const stem = [...project.name].slice(0, TEXT_RULES.projectName.maxLength - suffix.length);
-    replaceSheet(
-      <NameSheet
-        title={t('home.duplicateTitle')}
-        initialName={stem.join('') + suffix}
-        onSave={(name) => projectStore.duplicateProject(project.id, name)}
-      />,
-    );
+    if (canCreateProject) return replaceSheet(<DuplicateProjectSheet project={project} />);
+    closeSheet();
+    router.navigate(getUpgradeHref('duplicateProject', project.id));
   }
 
   return (

@@ -20,7 +20,7 @@ export function useMarkupEditor(project: Project) {
 
   const text = unsavedText ?? formatFieldValue(project.markupPct);
   const { value, error } = validateNumber(text, decimalSeparator, MARKUP_RULE);
-  const restingValue = value === undefined ? project.markupPct : snapMarkup(value);
+  const committedValue = value === undefined ? project.markupPct : snapMarkup(value);
 
   function saveMarkup(markupPct: number): void {
     const savedText = formatFieldValue(markupPct);
@@ -36,7 +36,7 @@ export function useMarkupEditor(project: Project) {
   function savePendingMarkup(): void {
     // A screen reader moves the slider without releasing it.
     if (dragValue !== null) saveMarkup(dragValue);
-    else if (unsavedText !== null && !error) saveMarkup(restingValue);
+    else if (unsavedText !== null && !error) saveMarkup(committedValue);
   }
 
   // Leaving by gesture does not blur the field first.
@@ -47,10 +47,10 @@ export function useMarkupEditor(project: Project) {
   useFocusEffect(useCallback(() => () => savePendingMarkupRef.current(), []));
 
   return {
-    markupPct: dragValue ?? restingValue,
+    markupPct: dragValue ?? committedValue,
     sliderProps: {
       // Feeding the dragged value back to the slider makes it stutter.
-      value: restingValue,
+      value: committedValue,
       onValueChange: (nextValue: number) => setDragValue(snapMarkup(nextValue)),
       onSlidingComplete: (nextValue: number) => saveMarkup(snapMarkup(nextValue)),
     },

@@ -17,7 +17,8 @@ import { getUnitSymbol } from '@/i18n/formatters';
 /** Each factor of the midpoint, with its value and its source, from the bundled data. */
 export function FactorRows({ project }: ProjectProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatUnitCost, formatNumber, formatSize } = useFormatters();
+  const { formatMoney, formatExactMoney, formatUnitCost, formatNumber, formatSize } =
+    useFormatters();
   const { priceBasis, countryCode, category, finish, areaType, size, unit } = project;
   const { mid, currency, sourceType, dataYear } = calculateEstimate(project);
   const localRate = priceBasis?.type === 'localPrices' && findLocalRate(countryCode, category);
@@ -51,7 +52,7 @@ export function FactorRows({ project }: ProjectProps) {
         <MoneyRow
           label={t('priceBasis.rateLabel', { unit: getUnitSymbol(unit) })}
           detail={t('priceBasis.customDetail')}
-          value={formatUnitCost(priceBasis.ratePerUnit, currency)}
+          value={formatExactMoney(priceBasis.ratePerUnit, currency)}
         />
       )}
       <MoneyRow
@@ -61,7 +62,7 @@ export function FactorRows({ project }: ProjectProps) {
             ? t('working.convertedSize', { size: formatSize(size, unit) })
             : t('working.enteredSize')
         }
-        value={`× ${needsMetricSize ? formatSize(convertToM2(size, unit), 'm2') : formatSize(size, unit)}`}
+        value={`× ${needsMetricSize ? formatSize(convertToM2(size, unit), 'm2', 4) : formatSize(size, unit)}`}
       />
       {!isCustom && (
         <MoneyRow

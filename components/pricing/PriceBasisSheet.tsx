@@ -9,7 +9,6 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { calculateEstimate } from '@/domain/estimate';
 import { getPriceSource } from '@/domain/priceSource';
 import { findLocalRate, getMarket } from '@/domain/referenceData';
-import { roundSize } from '@/domain/size';
 import type { PriceBasis } from '@/domain/types';
 import { getCustomRateRule } from '@/domain/validation';
 import { useFormatters } from '@/hooks/useApp';
@@ -32,10 +31,13 @@ export function PriceBasisSheet({
   const unit = getUnitSymbol(project.unit);
   const savedType = priceBasis?.type ?? 'default';
   const [type, setType] = useState<BasisType>(initialType ?? savedType);
+  const rateRule = getCustomRateRule(project);
   const rate = useNumberField(
     // A rate that was converted to another unit has more decimals than the field accepts.
-    priceBasis?.type === 'customRate' ? roundSize(priceBasis.ratePerUnit) : null,
-    getCustomRateRule(project),
+    priceBasis?.type === 'customRate'
+      ? Number(priceBasis.ratePerUnit.toFixed(rateRule.maxDecimals))
+      : null,
+    rateRule,
     t('priceBasis.rateEmpty'),
   );
   const hasLocalRate = findLocalRate(countryCode, category) !== undefined;

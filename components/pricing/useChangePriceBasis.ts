@@ -12,9 +12,7 @@ export function useChangePriceBasis(project: Project) {
   const { showFailure } = useFailureToast();
 
   function undoChange(): void {
-    projectStore
-      .setPriceBasis(project.id, project.priceBasis)
-      .catch((error: unknown) => showFailure(error, undoChange));
+    projectStore.undoPriceBasis(project).catch((error: unknown) => showFailure(error, undoChange));
   }
 
   return async function changePriceBasis(priceBasis: PriceBasis | undefined): Promise<void> {

@@ -30,7 +30,7 @@ interface HeroCardProps {
 /** The dark card that opens a screen with its one most important amount. */
 export function HeroCard({ label, amount, caption, category, children }: HeroCardProps) {
   const innerWidth = useContentWidth() - 2 * HERO_PADDING;
-  const hasRoomForDrawing = amount.length * AMOUNT_CHARACTER_WIDTH + DRAWING_SIZE <= innerWidth;
+  const hasSpaceForDrawing = amount.length * AMOUNT_CHARACTER_WIDTH + DRAWING_SIZE <= innerWidth;
 
   return (
     <LinearGradient
@@ -39,7 +39,7 @@ export function HeroCard({ label, amount, caption, category, children }: HeroCar
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      {hasRoomForDrawing && (
+      {hasSpaceForDrawing && (
         <View style={styles.drawing}>
           <Illustration
             drawing={CATEGORY_DRAWINGS[category]}
@@ -55,7 +55,7 @@ export function HeroCard({ label, amount, caption, category, children }: HeroCar
         <FittedAmount availableWidth={innerWidth} style={styles.strong}>
           {amount}
         </FittedAmount>
-        <HeroText isMuted variant="caption" style={hasRoomForDrawing && styles.besideDrawing}>
+        <HeroText isMuted variant="caption" style={hasSpaceForDrawing && styles.besideDrawing}>
           {caption}
         </HeroText>
       </View>

@@ -18,7 +18,9 @@ export function IncludedItemsField({ items, value, onChange }: IncludedItemsFiel
   const allIds = items.map((item) => item.id);
   const hasAll = value.length === allIds.length;
   const toggleItem = (toggledId: string) =>
-    onChange(allIds.filter((id) => value.includes(id) !== (id === toggledId)));
+    onChange(
+      value.includes(toggledId) ? value.filter((id) => id !== toggledId) : [...value, toggledId],
+    );
 
   return (
     <Column gap="xxs">

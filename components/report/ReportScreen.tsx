@@ -10,7 +10,8 @@ import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/layout';
-import { CONTENT_COLUMN_STYLE, Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useSubmitAction } from '@/components/ui/useAction';
 import { RADIUS, SPACING } from '@/constants/theme';
@@ -28,6 +29,16 @@ import { ClientDetailsSheet } from './ClientDetailsSheet';
 const PDF_TIMEOUT_MS = 30_000;
 const PASS_KINDS = ['project', 'quoteRequest'] as const;
 const TRADE_KINDS = ['client', ...PASS_KINDS] as const;
+
+const WARNING_DESCRIPTIONS = ['ownCopy', 'ownCosts', 'clientWithoutMarkup'];
+
+function getDescriptionKey(kind: ReportKind, isTrade: boolean, markupPct: number) {
+  if (kind === 'client') return markupPct === 0 ? 'clientWithoutMarkup' : kind;
+  if (kind === 'quoteRequest') return kind;
+  if (isTrade) return 'ownCopy';
+  // A former subscriber with a pass gets this report where the client report used to be.
+  return markupPct > 0 ? 'ownCosts' : kind;
+}
 
 export function ReportScreen({ project }: ProjectProps) {
   const { t } = useTranslation();
@@ -48,7 +59,8 @@ export function ReportScreen({ project }: ProjectProps) {
   const report = buildReport({ kind, project, business, date, t, formatters });
   const isLoading = isTrade && logo.status === 'loading';
   const isLogoMissing = isTrade && logo.status === 'unreadable';
-  const isPrivate = getTextKey(kind) === 'ownCopy';
+  const description = getDescriptionKey(kind, isTrade, project.markupPct);
+  const isWarning = WARNING_DESCRIPTIONS.includes(description);
 
   const { submit, isBusy } = useSubmitAction(async () => {
     const uri = await runWithTimeout(pdfExporter.createPdf(report), PDF_TIMEOUT_MS);
@@ -83,13 +95,13 @@ export function ReportScreen({ project }: ProjectProps) {
             onChange={setChosenKind}
           />
           <IconLine
-            icon={isPrivate ? 'eye-off-outline' : 'information-circle-outline'}
-            iconTone={isPrivate ? 'amber' : undefined}
+            icon={isWarning ? 'warning-outline' : 'information-circle-outline'}
+            iconTone={isWarning ? 'amber' : undefined}
             variant="caption"
-            tone={isPrivate ? 'amber' : 'secondary'}
+            tone={isWarning ? 'amber' : 'secondary'}
             maxFontSizeMultiplier={1.3}
           >
-            {t(`reportPreview.descriptions.${getTextKey(kind)}`)}
+            {t(`reportPreview.descriptions.${description}`)}
             {isLogoMissing && ` ${t('business.logo.missing')}`}
           </IconLine>
         </>

@@ -10,6 +10,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Column, SpreadRow } from '@/components/ui/layout';
 import { MoneyRow } from '@/components/ui/MoneyRow';
 import { SPACING } from '@/constants/theme';
+import { calculateAllowanceRate } from '@/domain/estimate';
 import { getPriceSource } from '@/domain/priceSource';
 import { useFormatters } from '@/hooks/useApp';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
@@ -38,7 +39,7 @@ export function BreakdownCard({ project }: ProjectProps) {
         <MoneyRow
           label={t('result.allowances')}
           detail={t('result.allowancesDetail', {
-            percent: formatPercent(snapshot.allowances / snapshot.mid),
+            percent: formatPercent(calculateAllowanceRate(project)),
           })}
           value={formatAmount(snapshot.allowances)}
         />

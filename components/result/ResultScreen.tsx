@@ -9,11 +9,13 @@ import { SectionTitle } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
-import { Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
 import { calculateLocalRange, isOutsideLocalRange } from '@/domain/priceSource';
 import { isAtypicalSize } from '@/domain/size';
 
 import { BreakdownCard } from './BreakdownCard';
+import { ClientCard } from './ClientCard';
 import { FeatureTiles } from './FeatureTiles';
 import { NewerDataNotice } from './NewerDataNotice';
 import { RangeHero } from './RangeHero';
@@ -49,6 +51,7 @@ export function ResultScreen({ project }: ProjectProps) {
       )}
       <FeatureTiles project={project} />
       <Deferred>
+        <ClientCard project={project} />
         <SectionTitle>
           {t('result.scope', { category: t(`categories.${project.category}`) })}
         </SectionTitle>

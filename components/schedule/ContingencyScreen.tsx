@@ -5,10 +5,10 @@ import type { ProjectProps } from '@/components/project/ProjectRoute';
 import { Card, GroupedCard, SectionTitle } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { MoneyRow } from '@/components/ui/MoneyRow';
-import { Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { isStructuralCategory } from '@/domain/estimate';
-import { calculateClientTotals } from '@/domain/markup';
+import { calculateBudget, calculateContingency, isStructuralCategory } from '@/domain/estimate';
 import { useFormatters } from '@/hooks/useApp';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 
@@ -18,7 +18,7 @@ export function ContingencyScreen({ project }: ProjectProps) {
   const { t } = useTranslation();
   const { formatAmount } = useMoneyFormatter(project);
   const { snapshot, category } = project;
-  const { contingency, cost } = calculateClientTotals(snapshot, 0);
+  const contingency = calculateContingency(snapshot);
   const percent = useFormatters().formatPercent(snapshot.contingencyPct / 100);
 
   return (
@@ -35,7 +35,11 @@ export function ContingencyScreen({ project }: ProjectProps) {
           label={t('schedule.contingency', { percent })}
           value={formatAmount(contingency)}
         />
-        <MoneyRow isTotal label={t('contingency.setAside')} value={formatAmount(cost)} />
+        <MoneyRow
+          isTotal
+          label={t('contingency.setAside')}
+          value={formatAmount(calculateBudget(snapshot))}
+        />
       </GroupedCard>
       <SectionTitle>{t('contingency.why', { percent })}</SectionTitle>
       <Card>

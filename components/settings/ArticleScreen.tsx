@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/layout';
-import { Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 
 export function ArticleScreen({ name }: { name: 'sources' | 'privacy' | 'terms' }) {

@@ -12,8 +12,7 @@ interface ListRowProps {
   tone?: Tone;
   title: string;
   detail?: string;
-  /** `null` for a row that acts at once and opens nothing. */
-  trailingIcon?: IconName | null;
+  trailingIcon?: IconName;
   /** Said after the title, for a state that only the trailing icon shows. */
   stateLabel?: string;
   onPress: () => void;
@@ -37,7 +36,7 @@ export function ListRow(props: ListRowProps) {
           </Text>
         )}
       </Column>
-      {trailingIcon && <Icon name={trailingIcon} size={16} />}
+      <Icon name={trailingIcon} size={16} />
     </Touchable>
   );
 }

@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/theme';
-import { useGoBack } from '@/hooks/useGoBack';
 import { useTheme } from '@/hooks/useTheme';
 
-import { IconButton } from './Button';
-import { Row } from './layout';
 import { ScrollArea } from './ScrollArea';
-import { Text } from './Text';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -61,36 +56,6 @@ export function Screen(props: ScreenProps) {
   );
 }
 
-interface HeaderProps {
-  title?: string;
-  /** `close` for a screen that interrupts the user's task. */
-  exit?: 'back' | 'close';
-  children?: ReactNode;
-}
-
-export function Header({ title, exit = 'back', children }: HeaderProps) {
-  const { t } = useTranslation();
-  const goBack = useGoBack();
-  return (
-    <Row>
-      <IconButton
-        isFilled
-        icon={exit === 'back' ? 'chevron-back' : 'close'}
-        label={t(`actions.${exit}`)}
-        onPress={goBack}
-      />
-      <View style={styles.title}>
-        {title && (
-          <Text role="heading" variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
-        )}
-      </View>
-      {children}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: {
@@ -100,7 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   header: { paddingVertical: SPACING.sm, gap: SPACING.sm },
-  title: { flex: 1, minWidth: 72 },
   content: { flexGrow: 1, paddingTop: SPACING.sm, gap: SPACING.md },
   footerBar: { borderTopWidth: 1 },
   footer: { paddingVertical: SPACING.md, gap: SPACING.sm },

@@ -1,23 +1,14 @@
 import { createContext, useRef, type ComponentRef } from 'react';
-import { Platform, ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+
+import { KEYBOARD_SCROLL_PROPS } from './scrollProps';
 
 type FieldView = ComponentRef<typeof View>;
 
 /** A field reports its view on focus and `null` on blur. */
 export const FocusedFieldContext = createContext<(field: FieldView | null) => void>(() => {});
-
-/** The iOS number pad has no return key, so dragging must dismiss it. */
-export const KEYBOARD_SCROLL_PROPS = {
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: Platform.OS === 'ios' ? 'on-drag' : 'none',
-} as const;
-
-/** Keying rows by index lets a search or a sort update them in place, which is faster than remounting. */
-export function getIndexKey(_item: unknown, index: number): string {
-  return String(index);
-}
 
 /** A scroll view that keeps the focused field in sight when the keyboard shortens it. */
 export function ScrollArea(props: ScrollViewProps) {

@@ -7,7 +7,8 @@ import { AssignPassSheet } from '@/components/access/AssignPassSheet';
 import { Button, TextButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Header, Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { PROJECT_LIMITS } from '@/domain/entitlement';
 import { useStores } from '@/hooks/useApp';
@@ -42,25 +43,30 @@ export function UpgradeScreen() {
   const openSheet = useOpenSheet();
   const { entitlementStore, projectStore } = useStores();
   const { feature, requirement, project, access } = useUpgradeIntent();
-  const { startPurchase, busyAction, notice } = usePurchase(project?.id);
+  const { startPurchase, busyAction, notice } = usePurchase(
+    requirement === 'projectSlot' ? null : project?.id,
+  );
   const { prices, hasFailed, retry } = usePrices();
   const hasPass = useStore(entitlementStore, (state) => state.entitlement.hasPass);
   const projectCount = useStore(projectStore, (state) => state.projects.size);
 
   const isTrade = access.tier === 'trade';
   const canBuy = !access.needsConfirmation && !isTrade;
-  const isPassEnough =
+  const isPassSufficient =
     requirement === 'projectSlot'
       ? projectCount < PROJECT_LIMITS.pass
       : requirement !== 'tradeTools';
   const isRenewal = !requirement && access.tradeTools === 'readOnly';
-  const isPassRecommended = isPassEnough && !isRenewal && !isTrade && (!hasPass || !!project);
+  const isPassRecommended =
+    isPassSufficient && !isRenewal && !isTrade && (!hasPass || requirement === 'details');
 
   function describeReason(): string {
+    if (access.needsConfirmation) return t('upgrade.unconfirmedReason');
     if (requirement === 'projectSlot') {
-      return t(access.tier === 'pass' ? 'upgrade.passLimit' : 'upgrade.freeLimit');
+      return t(isPassSufficient ? 'upgrade.freeLimit' : 'upgrade.passLimit');
     }
-    if (feature && feature !== 'newProject') return t(`features.${feature}.benefit`);
+    if (feature && feature !== 'newProject' && feature !== 'duplicateProject')
+      return t(`features.${feature}.benefit`);
     if (isRenewal) return t('upgrade.renewalReason');
     return t(isTrade ? 'upgrade.tradeActive' : 'upgrade.generalReason');
   }

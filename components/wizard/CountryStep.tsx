@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import { CONTENT_COLUMN_STYLE } from '@/components/ui/Screen';
-import { getIndexKey, KEYBOARD_SCROLL_PROPS } from '@/components/ui/ScrollArea';
+import { getIndexKey, KEYBOARD_SCROLL_PROPS } from '@/components/ui/scrollProps';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';

@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/Field';
 import { showToast } from '@/components/ui/toast';
 import { useSubmitAction } from '@/components/ui/useAction';
 import { FINISH_FACTORS } from '@/domain/estimate';
-import { carryPriceBasis, type ProjectInput } from '@/domain/project';
+import { resolvePriceBasis, type ProjectInput } from '@/domain/project';
 import { FINISHES } from '@/domain/types';
 import { TEXT_RULES, validateText } from '@/domain/validation';
 import { useStores } from '@/hooks/useApp';
@@ -21,14 +21,14 @@ import { useFactorLabel } from './useFactorLabel';
 import { useDraftField, useSizeResult, useWizard } from './useWizard';
 import { StepTitle, WizardStep } from './WizardStep';
 
-function FinishForm(answers: Pick<ProjectInput, 'countryCode' | 'category' | 'size'>) {
+function FinishForm(inputs: Pick<ProjectInput, 'countryCode' | 'category' | 'size'>) {
   const { t } = useTranslation();
   const { projectStore } = useStores();
   const { draftStore, project, showResult } = useWizard();
   const [isSaved, setIsSaved] = useState(false);
   const finish = useDraftField('finish');
   const effect = useFactorLabel(FINISH_FACTORS[finish]);
-  const nameText = useDraftField('name') ?? t(`categories.${answers.category}`);
+  const nameText = useDraftField('name') ?? t(`categories.${inputs.category}`);
   const name = useFieldValidation(
     validateText(nameText, TEXT_RULES.projectName),
     t('wizard.finish.nameEmpty'),
@@ -37,7 +37,7 @@ function FinishForm(answers: Pick<ProjectInput, 'countryCode' | 'category' | 'si
   async function saveProject(input: ProjectInput): Promise<string> {
     if (!project) return projectStore.addProject(input);
     await projectStore.editProject(project.id, input);
-    if (project.priceBasis && !carryPriceBasis(project, input)) showToast(t('priceBasis.reset'));
+    if (project.priceBasis && !resolvePriceBasis(project, input)) showToast(t('priceBasis.reset'));
     return project.id;
   }
 
@@ -45,7 +45,7 @@ function FinishForm(answers: Pick<ProjectInput, 'countryCode' | 'category' | 'si
     const values = submitFields({ name });
     if (!values) return;
     const { areaType, unit } = draftStore.getState();
-    const projectId = await saveProject({ ...answers, ...values, areaType, unit, finish });
+    const projectId = await saveProject({ ...inputs, ...values, areaType, unit, finish });
     // The button stays on screen during the transition, where a second tap must not save again.
     setIsSaved(true);
     playSuccessHaptic();

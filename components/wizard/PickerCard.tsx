@@ -29,22 +29,6 @@ export function PickerCard<Value extends string>(props: PickerCardProps<Value>) 
   const { colors, tones } = useTheme();
   return (
     <Card>
-      <View style={[styles.panel, { backgroundColor: tones.brand.tint }]}>
-        <Illustration
-          drawing={drawing}
-          color={tones.brand.text}
-          canvasWidth={160}
-          height={92}
-          strokeWidth={1.6}
-        />
-      </View>
-      <Column gap="xs" aria-live="polite">
-        <SpreadRow>
-          <Text variant="heading">{getOptionLabel(value)}</Text>
-          <Badge label={effect} />
-        </SpreadRow>
-        <Text tone="secondary">{description}</Text>
-      </Column>
       <FieldFrame label={label}>
         <Picker
           aria-label={label}
@@ -64,6 +48,22 @@ export function PickerCard<Value extends string>(props: PickerCardProps<Value>) 
           ))}
         </Picker>
       </FieldFrame>
+      <View style={[styles.panel, { backgroundColor: tones.brand.tint }]}>
+        <Illustration
+          drawing={drawing}
+          color={tones.brand.text}
+          canvasWidth={160}
+          height={92}
+          strokeWidth={1.6}
+        />
+      </View>
+      <Column gap="xs" aria-live="polite">
+        <SpreadRow>
+          <Text variant="heading">{getOptionLabel(value)}</Text>
+          <Badge label={effect} />
+        </SpreadRow>
+        <Text tone="secondary">{description}</Text>
+      </Column>
     </Card>
   );
 }

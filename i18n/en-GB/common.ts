@@ -8,7 +8,6 @@ export const common = {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
-    done: 'Done',
     retry: 'Try again',
     save: 'Save',
     undo: 'Undo',

@@ -65,11 +65,11 @@ export const priceBasis = {
   rateEmpty: 'Enter your rate.',
   rateEcho: '{{rate}} per {{unit}}',
   changed: {
-    default: 'Repriced with the standard guide.',
+    default: 'Repriced with the default basis.',
     localPrices: 'Repriced with local prices.',
     customRate: 'Repriced with your own rate.',
   },
-  reset: 'The price basis is back to the standard guide.',
+  reset: 'The price basis is back to the default.',
 } as const;
 
 export const working = {
@@ -112,7 +112,7 @@ export const contingency = {
   why: 'Why {{percent}}?',
   reasons: {
     structural:
-      'Structural work depends on what nobody can see yet: the ground, the drains and the state of the existing building. It needs more in reserve than the 10% for other jobs.',
+      'Structural work depends on what nobody can see yet: the ground, the structure and the services. It needs more in reserve than the 10% for other jobs.',
     other:
       'This work leaves the structure alone, so surprises are smaller: a hidden leak, an uneven surface or a late change. Structural projects need 15%.',
   },
@@ -133,5 +133,5 @@ export const materials = {
   lockedCount: '{{count}} more materials',
   packSizes:
     'Local pack sizes and trade conventions may differ. Round up to whole packs, and check with your supplier before you order.',
-  note: 'Quantities and unit costs are indicative, for a standard finish, and are already part of the estimate.',
+  note: 'Quantities and unit costs are indicative and assume a standard finish. They are not an extra cost.',
 } as const;

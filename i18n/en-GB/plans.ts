@@ -67,9 +67,11 @@ export const upgrade = {
   },
   generalReason: 'Pay once for your own project, or subscribe if you price jobs every week.',
   renewalReason: 'With Trade active again, you can edit everything that you saved.',
+  unconfirmedReason: 'There is no need to buy anything again.',
   tradeActive: 'You have Trade, which includes everything.',
   freeLimit: 'The free plan keeps one estimate. What you have saved stays, whatever you choose.',
-  passLimit: 'The pass keeps two estimates. What you have saved stays, whatever you choose.',
+  passLimit:
+    'Only Trade keeps more than two estimates. What you have saved stays, whatever you choose.',
   pass: {
     name: 'Project pass',
     term: 'Pay once',

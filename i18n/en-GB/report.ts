@@ -9,6 +9,7 @@ export const report = {
   logoDescription: 'Business logo',
   details: {
     client: 'Prepared for',
+    replyTo: 'Reply to',
     site: 'Site address',
     work: 'Work',
     size: 'Size',
@@ -29,8 +30,7 @@ export const report = {
   },
   localRange: {
     title: 'Published local range: {{range}}',
-    sources_one: 'For this size, finish and area, from {{count}} source ({{year}} data).',
-    sources_other: 'For this size, finish and area, from {{count}} sources ({{year}} data).',
+    sources: 'For this size, finish and area, from {{count}} sources ({{year}} data).',
     outside: 'The midpoint falls outside this range, so check it against local prices.',
   },
   summary: {
@@ -107,10 +107,10 @@ export const report = {
     terms: 'Terms',
     notFixed: 'This is an estimate for the scope described, not a fixed price.',
     priceSources: {
-      baseline: 'It is based on typical UK prices.',
-      ppp: 'It is based on UK prices, adjusted for local purchasing power.',
-      fxFallback: 'It is based on UK prices, converted to local currency.',
-      localPrices: 'It is based on published local prices.',
+      baseline: 'It starts from typical UK prices.',
+      ppp: 'It starts from UK prices, adjusted for local purchasing power.',
+      fxFallback: 'It starts from UK prices, converted to local currency.',
+      localPrices: 'It starts from typical local prices.',
       customRate: 'It is based on our own prices.',
     },
     vatIncluded: 'Amounts include any VAT that applies.',

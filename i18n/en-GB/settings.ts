@@ -29,6 +29,7 @@ export const backup = {
     message_other:
       'Nothing is in a cloud. Save your {{count}} estimates, their quotes, your business details and logo as one file.',
     action: 'Export backup',
+    withoutLogo: 'Your logo could not be read, so it is not in this backup.',
     failure: 'The backup could not be created.',
   },
   import: {
@@ -51,12 +52,13 @@ export const backup = {
     date: 'Backup made',
     added: 'Estimates to add',
     updated: 'Estimates to update',
+    updatedNames: '{{names}} and {{count}} more',
     unchanged: 'Already up to date',
     business: 'Business details',
     willUpdate: 'Will update',
     noChange: 'No change',
     note: 'Where both have the same estimate, the newer one is kept. Nothing is deleted.',
-    nothingNew: 'This phone already has everything in this backup.',
+    nothingNew: 'This phone has the same or a newer version of everything in this backup.',
     listTitle: 'New estimates',
     action: 'Import',
   },

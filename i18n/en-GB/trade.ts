@@ -129,6 +129,8 @@ export const reportPreview = {
   descriptions: {
     project: 'Your full plan, with the range, schedule and materials.',
     ownCopy: 'Shows your costs and markup. Not for the client.',
+    ownCosts: 'Shows your costs, without markup. Not for the client.',
+    clientWithoutMarkup: 'No markup is set, so these are the guide prices.',
     client: 'Your markup is in the prices and never shown.',
     quoteRequest: 'The same list for each builder to price, with no figures.',
   },

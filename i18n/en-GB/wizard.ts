@@ -1,7 +1,12 @@
 export const wizard = {
   editTitle: 'Edit inputs',
   progress: 'Step {{number}} of {{total}}',
-  effect: { none: 'Guide price', more: '{{percent}} more', less: '{{percent}} less' },
+  effect: {
+    customRate: 'No effect on your own rate',
+    none: 'Guide price',
+    more: '{{percent}} more',
+    less: '{{percent}} less',
+  },
   country: {
     title: 'Where is the project?',
     search: 'Search countries',
@@ -83,6 +88,6 @@ export const wizard = {
     category_one: 'Your quote will be kept, but its included items will need review.',
     category_other:
       'Your {{count}} quotes will be kept, but their included items will need review.',
-    priceBasis: 'The price basis will go back to the standard guide.',
+    priceBasis: 'The price basis will go back to the default.',
   },
 } as const;

@@ -35,7 +35,13 @@ export const enUS: Overrides<typeof enGB> = {
     columns: { labour: 'Labor', prelims: 'Overhead' },
     note: 'Overhead is the cost of running the job, such as setup, scaffolding and waste. The split between items is indicative.',
   },
+  markup: {
+    note: 'The guide figures are consumer prices, so they already hold a typical contractor’s profit. Your markup goes on top of them.',
+  },
   features: {
+    report: {
+      benefit: 'Share your plan as a PDF, with a request for quotes to hand to contractors.',
+    },
     schedule: {
       title: 'Schedule of work',
       benefit: 'See where the money goes, line by line, in a numbered schedule of work.',
@@ -51,5 +57,8 @@ export const enUS: Overrides<typeof enGB> = {
       ],
     },
   },
-  reportPreview: { siteAddress: 'Job site address' },
+  reportPreview: {
+    siteAddress: 'Job site address',
+    descriptions: { quoteRequest: 'The same list for each contractor to price, with no figures.' },
+  },
 };

@@ -1,4 +1,5 @@
 import { buildMaterialGuide } from '@/domain/materials';
+import { getMarket } from '@/domain/referenceData';
 import { getUnitSymbol } from '@/i18n/formatters';
 
 import { renderNote, renderSection } from '../elements';
@@ -7,6 +8,8 @@ import { renderTable } from '../table';
 import type { ReportContext } from '../types';
 
 export function renderMaterialGuide({ project, t, formatters }: ReportContext): Html {
+  // The guide uses the current data, whose currency can differ from an older snapshot's.
+  const { currency } = getMarket(project.countryCode);
   return renderSection(t('report.materials.title'), [
     renderTable({
       className: 'materials',
@@ -23,7 +26,7 @@ export function renderMaterialGuide({ project, t, formatters }: ReportContext): 
           material.unit,
           formatters.formatQuantity(material.quantityPerSizeUnit),
           formatters.formatQuantity(material.quantity),
-          formatters.formatUnitCost(material.unitCost, project.snapshot.currency),
+          formatters.formatUnitCost(material.unitCost, currency),
         ],
       })),
     }),

@@ -4,17 +4,23 @@ import { renderDefinition } from '../elements';
 import { html, renderUserText, type Html } from '../html';
 import type { ReportContext } from '../types';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function renderTitleBlock(context: ReportContext): Html {
-  const { kind, project, title, date, t, formatters } = context;
+  const { kind, project, business, title, date, t, formatters } = context;
   const location = t('report.details.locationValue', {
     areaType: t(`areaTypes.${project.areaType}`),
     country: getMarket(project.countryCode).name,
   });
-  const parties = [
-    // A request goes to other builders, who need the site but not the client's name.
-    { term: t('report.details.client'), text: kind === 'quoteRequest' ? '' : project.clientName },
-    { term: t('report.details.site'), text: project.siteAddress },
-  ].filter(({ text }) => text !== '');
+  const client = { term: t('report.details.client'), text: project.clientName };
+  const site = { term: t('report.details.site'), text: project.siteAddress };
+  const replyTo = {
+    term: t('report.details.replyTo'),
+    text: business?.email || business?.phone || '',
+  };
+  // A request leaves out the client's name, and keeps empty entries to be filled in by hand.
+  const parties =
+    kind === 'quoteRequest' ? [site, replyTo] : [client, site].filter(({ text }) => text !== '');
 
   return html`<div class="title-block">
     <p class="document-line">
@@ -24,7 +30,11 @@ export function renderTitleBlock(context: ReportContext): Html {
     <h1>${renderUserText(project.name)}</h1>
     <dl class="details">
       ${parties.map(({ term, text }) =>
-        renderDefinition(term, renderUserText(text), parties.length === 1 ? 'full' : 'half'),
+        renderDefinition(
+          term,
+          renderUserText(text || NO_BREAK_SPACE),
+          parties.length === 1 ? 'full' : 'half',
+        ),
       )}
       ${renderDefinition(t('report.details.work'), t(`categories.${project.category}`))}
       ${renderDefinition(t('report.details.size'), formatters.formatSize(project.size, project.unit))}

@@ -18,7 +18,7 @@ import {
 } from '@/tests/support/fakeServices';
 import { renderApp, restartApp } from '@/tests/support/renderApp';
 import { getGroup } from '@/tests/support/screenQueries';
-import { pressButton, pressControl } from '@/tests/support/userActions';
+import { advanceTime, pressButton, pressControl } from '@/tests/support/userActions';
 
 const BACKUP_TEXT = serializeBackup(buildBackup({ projects: buildProjects(2) }));
 
@@ -31,6 +31,12 @@ async function chooseFile({ backupFiles }: FakeServices, file = createPickedFile
   await pressButton('Choose backup file');
 }
 
+/** An export or import starts only after its busy state has been painted. */
+async function pressAndWaitForPaint(name: string) {
+  await pressButton(name);
+  await advanceTime(34);
+}
+
 describe('export', () => {
   it('shares a file that restores the projects, quotes and logo on another phone', async () => {
     const projects = [buildProject({ quotes: [buildQuote()] })];
@@ -39,12 +45,12 @@ describe('export', () => {
       profile: buildProfile({ logoFileName: 'logo.png' }),
       logos: { 'logo.png': LOGO_BASE64 },
     });
-    await pressButton('Export backup');
+    await pressAndWaitForPaint('Export backup');
     const [, text] = source.services.backupFiles.share.mock.lastCall!;
 
     const target = await restartApp(createFakeServices(), { url: '/backup' });
     await chooseFile(target.services, createPickedFile(text));
-    await pressButton('Import');
+    await pressAndWaitForPaint('Import');
 
     expect(target.readSavedProjects()).toEqual(projects);
     expect([...target.services.logoFiles.files.values()]).toEqual([LOGO_BASE64]);
@@ -54,10 +60,10 @@ describe('export', () => {
     const { backupFiles } = (await renderBackup()).services;
     backupFiles.share.mockRejectedValueOnce(new Error('Simulated share failure'));
 
-    await pressButton('Export backup');
+    await pressAndWaitForPaint('Export backup');
     expect(screen.getByText('The backup could not be created.')).toBeOnTheScreen();
 
-    await pressButton('Try again');
+    await pressAndWaitForPaint('Try again');
     expect(backupFiles.share).toHaveBeenCalledTimes(2);
   });
 });
@@ -83,7 +89,7 @@ describe('import', () => {
 
     await pressControl('checkbox', /^Project 2,/);
     expect(screen.getByRole('checkbox', { name: /^Project 1,/ })).toBeDisabled();
-    await pressButton('Import');
+    await pressAndWaitForPaint('Import');
 
     expect(app.readSavedProjects()).toMatchObject([{ name: 'Project 2' }]);
   });
@@ -94,7 +100,7 @@ describe('import', () => {
 
     await pressButton('Upgrade');
     await pressButton(/^Subscribe/);
-    await pressButton('Import');
+    await pressAndWaitForPaint('Import');
 
     expect(app.readSavedProjects()).toEqual(buildProjects(2));
   });

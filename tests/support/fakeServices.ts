@@ -47,7 +47,7 @@ function createFakeLogoFiles(logos: Record<string, string> = {}) {
   };
 }
 
-/** In-memory services. `options.entitlement` is both the cache and the app store's answer. */
+/** In-memory services. `options.entitlement` is both the cache and the app store's response. */
 export function createFakeServices(options: FakeServicesOptions = {}) {
   const storage = createFakeStorage(options.entries);
   seedStorage(storage, options);

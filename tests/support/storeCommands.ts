@@ -43,7 +43,7 @@ async function changeProject(step, action, { needsTrade, applyChange }) {
   }
 }
 
-function recordAnswer({ model, billing }, isSaved) {
+function recordResponse({ model, billing }, isSaved) {
   const { hasPass, tier, tradeExpiresAt } = billing.getState().entitlement;
   const { cache } = model;
   const passId = cache.hasPass ? cache.passId : cache.pendingId;
@@ -64,7 +64,7 @@ function saveModelCache(model, changes) {
 
 async function checkOnline(step) {
   await step.stores.entitlementStore.refresh();
-  recordAnswer(step, step.writeLimit > 0);
+  recordResponse(step, step.writeLimit > 0);
 }
 
 /** `step.value` is an integer from 1 to 2,000, and `step.id` is usually a saved project's id. */
@@ -139,14 +139,14 @@ export const COMMANDS = {
     const { stores, model, billing, id, writeLimit } = step;
     if (!(await expectOutcome(step, stores.purchaseStore.buyPass(id)))) return;
     saveModelCache(model, { pendingId: id });
-    recordAnswer(step, writeLimit > 1);
+    recordResponse(step, writeLimit > 1);
     // The real app stores do not remember the project.
     billing.setEntitlement({ passProjectId: null });
   },
 
   async subscribe(step) {
     await step.stores.purchaseStore.subscribeTrade();
-    recordAnswer(step, step.writeLimit > 0);
+    recordResponse(step, step.writeLimit > 0);
   },
 
   async movePass(step) {

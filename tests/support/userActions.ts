@@ -4,9 +4,6 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 
 import { getField, type TextMatch } from './screenQueries';
 
-/** A large task starts only after its busy state has been painted. */
-const TWO_FRAMES_MS = 34;
-
 /** Runs the timers that fall due, and the promises that they start. */
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -14,7 +11,7 @@ export function advanceTime(durationMs: number) {
 
 export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'tab', name: TextMatch) {
   await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(TWO_FRAMES_MS);
+  await advanceTime(0);
 }
 
 export function pressButton(name: TextMatch) {

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useGoBack } from '@/hooks/useGoBack';
+
+import { IconButton } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+
+interface HeaderProps {
+  title?: string;
+  /** `close` for a screen that interrupts the user's task. */
+  exit?: 'back' | 'close';
+  children?: ReactNode;
+}
+
+export function Header({ title, exit = 'back', children }: HeaderProps) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <Row>
+      <IconButton
+        isFilled
+        icon={exit === 'back' ? 'chevron-back' : 'close'}
+        label={t(`actions.${exit}`)}
+        onPress={goBack}
+      />
+      <View style={styles.title}>
+        {title && (
+          <Text role="heading" variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, minWidth: 72 },
+});
