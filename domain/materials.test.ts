@@ -41,6 +41,11 @@ describe('buildMaterialGuide', () => {
     );
   });
 
+  it('applies no finish or area factor to unit costs at a custom rate', () => {
+    const priceBasis = { type: 'customRate', ratePerUnit: 2500 };
+    expect(findWorktop({ priceBasis, finish: 'premium', areaType: 'city' }).unitCost).toBe(190);
+  });
+
   it('uses US words and units in the US', () => {
     expect(findWorktop({ countryCode: 'US', size: 107.639 })).toMatchObject({
       name: 'Laminate or wood countertop',

@@ -1,6 +1,12 @@
 import { buildProject, buildProjectInput, buildQuote, TIMESTAMP } from '@/tests/support/builders';
 
-import { applyPriceBasis, applyProjectInput, findNewerEstimate, getNextTimestamp } from './project';
+import {
+  applyPriceBasis,
+  applyProjectInput,
+  findNewerEstimate,
+  getNextTimestamp,
+  restorePriceBasis,
+} from './project';
 import { DATA_VERSION } from './referenceData';
 
 const CURRENT = buildProject();
@@ -10,6 +16,18 @@ const OUTDATED = buildProject({
 const CUSTOM = buildProject({ priceBasis: { type: 'customRate', ratePerUnit: 2000 } });
 
 const edit = (project, fields) => applyProjectInput(project, buildProjectInput(fields));
+
+describe('restorePriceBasis', () => {
+  const repriced = applyPriceBasis(OUTDATED, CUSTOM.priceBasis);
+
+  it('restores the saved figures of older data', () => {
+    expect(restorePriceBasis(repriced, OUTDATED)).toEqual(OUTDATED);
+  });
+
+  it('reprices when an input has changed since', () => {
+    expect(restorePriceBasis(edit(repriced, { size: 10 }), OUTDATED).snapshot.mid).toBe(28_500);
+  });
+});
 
 describe('applyProjectInput', () => {
   it('does not reprice for a new name', () => {

@@ -13,6 +13,14 @@ function compare(...quoteFields) {
 }
 
 describe('compareQuotes', () => {
+  it('names no cheapest quote while one needs review', () => {
+    const comparison = compare(
+      { amount: 52_000, excludedTaxPct: 20 },
+      { amount: 61_000, category: 'kitchen' },
+    );
+    expect(comparison.cheapestChange).toBeNull();
+  });
+
   it('sorts and marks by amount', () => {
     const { rows } = compare({ amount: 60_000 }, { amount: 9000 }, { amount: 52_000 });
     expect(rows.map(({ marker, quote }) => [marker, quote.amount])).toEqual([

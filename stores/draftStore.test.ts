@@ -128,3 +128,29 @@ describe('hasChanges', () => {
     expect(store.hasChanges(store.getState())).toBe(false);
   });
 });
+
+describe('switching the unit', () => {
+  it('does not make a size with too many decimals valid', () => {
+    const store = createStore();
+    store.setState({ sizeText: '1.500' });
+    store.setUnit('ft2');
+    expect(store.getState().sizeText).toBe('1.500');
+  });
+
+  it('restores the exact size on switching back', () => {
+    const store = createStore({ regionCode: 'US' });
+    store.setState({ sizeText: '2000' });
+    store.setCountry('GB');
+    store.setCountry('US');
+    expect(store.getState().sizeText).toBe('2000');
+  });
+
+  it('restores the rooms on switching back', () => {
+    const store = createStore();
+    const rooms = [buildRoom('5', '4')];
+    store.setMeasurements({ rooms });
+    store.setUnit('ft2');
+    store.setUnit('m2');
+    expect(store.getState().rooms).toEqual(rooms);
+  });
+});

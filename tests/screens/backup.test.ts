@@ -38,6 +38,17 @@ async function pressAndWaitForPaint(name: string) {
 }
 
 describe('export', () => {
+  it('exports the projects and says so when the logo is unreadable', async () => {
+    const profile = buildProfile({ logoFileName: 'logo.png' });
+    const { services } = await renderBackup({ projects: [buildProject()], profile });
+    services.logoFiles.read.mockRejectedValue(new Error('Read failed'));
+
+    await pressAndWaitForPaint('Export backup');
+
+    expect(JSON.parse(services.backupFiles.share.mock.lastCall[1]).projects).toHaveLength(1);
+    expect(screen.getByText(/logo could not be read/)).toBeOnTheScreen();
+  });
+
   it('shares a file that restores the projects, quotes and logo on another phone', async () => {
     const projects = [buildProject({ quotes: [buildQuote()] })];
     const source = await renderBackup({

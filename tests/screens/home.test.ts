@@ -101,6 +101,19 @@ describe('project list', () => {
 
     expect(getHeading('Room for more estimates')).toBeOnTheScreen();
   });
+
+  it('resumes the duplicate after an upgrade', async () => {
+    const app = await renderApp({ projects: [buildProject()] });
+    await chooseProjectAction(/^Duplicate/);
+
+    await pressButton(/^Buy/);
+    await pressButton('Save');
+
+    expect(app.readSavedProjects().map(({ name }) => name)).toEqual([
+      'Rear extension',
+      'Rear extension (copy)',
+    ]);
+  });
 });
 
 describe('deleting a project', () => {

@@ -153,3 +153,20 @@ describe('sharing the PDF', () => {
     expect(pdfExporter.sharePdf).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('report warnings', () => {
+  const url = '/project/project-1/report';
+
+  it('says when a client report has no markup', async () => {
+    await renderApp({ url, projects: [buildProject()], entitlement: buildEntitlement('trade') });
+
+    expect(screen.getByText(/No markup is set/)).toBeOnTheScreen();
+  });
+
+  it('warns a former subscriber that the project report shows costs', async () => {
+    const entitlement = buildEntitlement('lapsed', { hasPass: true, passProjectId: 'project-1' });
+    await renderApp({ url, projects: [buildProject({ markupPct: 20 })], entitlement });
+
+    expect(screen.getByText(/Not for the client/)).toBeOnTheScreen();
+  });
+});

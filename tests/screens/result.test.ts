@@ -226,3 +226,15 @@ describe('on a US device', () => {
     expect(listTexts(/labour/i)).toEqual([]);
   });
 });
+
+describe('client details', () => {
+  it('stay readable after the subscription ends', async () => {
+    await renderApp({
+      url: '/project/project-1',
+      projects: [buildProject({ siteAddress: '1 Example Street' })],
+      entitlement: buildEntitlement('lapsed'),
+    });
+
+    expect(screen.getByText('1 Example Street')).toBeOnTheScreen();
+  });
+});
