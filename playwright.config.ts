@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/findChromium.mts';
@@ -6,6 +8,7 @@ import { PREVIEW_URL } from './scripts/previewAddress.mts';
 export default defineConfig({
   outputDir: 'output/playwright',
   forbidOnly: Boolean(process.env.CI),
+  workers: Math.min(availableParallelism(), 3),
   reporter: 'list',
   timeout: 60_000,
   expect: { timeout: 10_000 },

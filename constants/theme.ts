@@ -101,6 +101,9 @@ export const TEXT_STYLES = {
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 };
 
+/** A generous mean width of Inter's digits, separators and currency letters. */
+export const DIGIT_WIDTH_EM = 0.62;
+
 export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { sm: 10, md: 14, lg: 16, card: 20, sheet: 24, full: 999 };
 export const SIZES = { touchTarget: 44, control: 52, maxContentWidth: 680 };

@@ -7,6 +7,7 @@ import { NATIVE_COMPONENTS } from '@/components/platform/nativeComponents';
 import { registerApp } from '@/registerApp';
 import { createDeviceServices } from '@/services/deviceServices';
 
+import { allowTouchScrolling } from './browser/allowTouchScrolling';
 import { BROWSER_COMPONENTS } from './browser/browserComponents';
 import { createBrowserServices } from './browser/browserServices';
 import { DevPanel } from './DevPanel';
@@ -14,6 +15,7 @@ import { createFakeBilling } from './fakeBilling';
 
 const isBrowser = Platform.OS === 'web';
 const billing = createFakeBilling();
+if (isBrowser) allowTouchScrolling();
 
 const { hydrationStore, entitlementStore } = registerApp({
   services: { ...(isBrowser ? createBrowserServices() : createDeviceServices()), billing },

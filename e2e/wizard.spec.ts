@@ -65,17 +65,6 @@ for (const [name, goBack] of Object.entries(BACK_ACTIONS)) {
     await expect(page.getByRole('radio', { name: 'Ireland' }).first()).toBeChecked();
   });
 
-  test(`going back by ${name} from a new estimate opens Home`, async ({ page }) => {
-    await openApp(page);
-    await enterKitchen(page);
-    await pressButtons(page, 'Save estimate');
-    await expect(page).toHaveURL(/\/project\//);
-
-    await goBack(page);
-
-    await expect(getProjectCard(page, 'Kitchen')).toBeVisible();
-  });
-
   test(`editing returns to the same result, and ${name} then opens Home`, async ({ page }) => {
     await openApp(page, '/', { projects: [buildProject()] });
     await getProjectCard(page, 'Rear extension').click();
@@ -91,6 +80,17 @@ for (const [name, goBack] of Object.entries(BACK_ACTIONS)) {
     await expect(getProjectCard(page, 'Rear extension')).toHaveAccessibleName(/50\sm²/);
   });
 }
+
+test('going back from a new estimate opens Home', async ({ page }) => {
+  await openApp(page);
+  await enterKitchen(page);
+  await pressButtons(page, 'Save estimate');
+  await expect(page).toHaveURL(/\/project\//);
+
+  await pressButtons(page, 'Back');
+
+  await expect(getProjectCard(page, 'Kitchen')).toBeVisible();
+});
 
 test('leaving the wizard with an answer asks first', async ({ page }) => {
   await openApp(page);

@@ -92,3 +92,8 @@ describe('getFlagEmoji', () => {
     expect(getFlagEmoji('GB')).toBe('🇬🇧');
   });
 });
+
+test('isolates a right-to-left amount from the English text around it', () => {
+  const { formatMoney } = createFormatters({ languageTag: 'he-IL', decimalSeparator: '.' });
+  expect(formatMoney(500, 'ILS')).toMatch(/^\u200e\u2068.*500.*\u2069$/);
+});

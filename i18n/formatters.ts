@@ -27,6 +27,13 @@ function countSignificantDecimals(value: number): number {
   return value === 0 ? 0 : Math.min(5, Math.max(0, 2 - Math.floor(Math.log10(value))));
 }
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\u200f]/;
+
+/** Isolates a right-to-left value, which would otherwise reorder the English text around it. */
+function isolateDirection(text: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(text) ? `\u200e\u2068${text}\u2069` : text;
+}
+
 export function createFormatters(locale: { languageTag: string; decimalSeparator: string }) {
   const numberFormats = new Map<string, Intl.NumberFormat>();
   let dateFormat: Intl.DateTimeFormat | undefined;
@@ -36,7 +43,7 @@ export function createFormatters(locale: { languageTag: string; decimalSeparator
     const key = JSON.stringify(options);
     const format = numberFormats.get(key) ?? new Intl.NumberFormat(locale.languageTag, options);
     numberFormats.set(key, format);
-    return format.format(value);
+    return isolateDirection(format.format(value));
   }
 
   function formatCurrency(amount: number, currency: string, minDecimals: number, maxDecimals = 0) {
@@ -92,7 +99,8 @@ export function createFormatters(locale: { languageTag: string; decimalSeparator
       });
       // A format keeps the time zone that it was created in, so the local day is passed as UTC.
       const localDate = dayjs(date);
-      return dateFormat.format(Date.UTC(localDate.year(), localDate.month(), localDate.date()));
+      const timestamp = Date.UTC(localDate.year(), localDate.month(), localDate.date());
+      return isolateDirection(dateFormat.format(timestamp));
     },
   };
 }

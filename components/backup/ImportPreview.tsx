@@ -4,13 +4,13 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CategoryTile } from '@/components/illustrations/Illustration';
-import { Button, TextButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Divider, GroupedCard, SectionTitle } from '@/components/ui/Card';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { Footnote } from '@/components/ui/Footnote';
 import { Column } from '@/components/ui/layout';
 import { MoneyRow } from '@/components/ui/MoneyRow';
-import { Header } from '@/components/ui/Header';
+import { Header, HeaderButton } from '@/components/ui/Header';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/toast';
 import { useSubmitAction } from '@/components/ui/useAction';
@@ -75,7 +75,7 @@ export function ImportPreview({ backup, onDone }: ImportPreviewProps) {
       isScrollable={false}
       header={
         <Header title={t('backup.preview.title')}>
-          <TextButton label={t('actions.cancel')} onPress={onDone} />
+          <HeaderButton label={t('actions.cancel')} onPress={onDone} />
         </Header>
       }
       footer={

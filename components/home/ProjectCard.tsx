@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +25,7 @@ export function ProjectCard({ project }: { project: Project }) {
   const { t } = useTranslation();
   const router = useRouter();
   const openSheet = useOpenSheet();
+  const isSwipingRef = useRef(false);
   const { formatSize, formatDate } = useFormatters();
   const { formatAmount, formatRange } = useMoneyFormatter(project);
   const { isActiveProject, tier } = useAccess(project.id);
@@ -33,16 +35,25 @@ export function ProjectCard({ project }: { project: Project }) {
   const summary = `${t(`categories.${category}`)} · ${formatSize(project.size, project.unit)}`;
   const midpoint = formatAmount(snapshot.mid);
   const date = formatDate(project.updatedAt);
-  const spokenParts = [name, clientName, summary, getMarket(countryCode).name, midpoint, date];
+  const range = formatRange(snapshot);
+  // Voice control matches the visible text, so the label starts with it, in the same order.
+  const visibleParts = [name, summary, clientName, midpoint, activeLabel, range, date];
   const confirmDeletion = () => openSheet(<DeleteProjectSheet project={project} />);
 
   return (
-    <SwipeToDelete onDelete={confirmDeletion}>
+    <SwipeToDelete
+      onDelete={confirmDeletion}
+      onSwipingChange={(isSwiping) => {
+        isSwipingRef.current = isSwiping;
+      }}
+    >
       <TouchableCard
-        aria-label={[...spokenParts, activeLabel].filter(Boolean).join(', ')}
+        aria-label={[...visibleParts, getMarket(countryCode).name].filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
         onAccessibilityAction={confirmDeletion}
-        onPress={() => router.navigate({ pathname: '/project/[id]', params: { id } })}
+        onPress={() => {
+          if (!isSwipingRef.current) router.navigate({ pathname: '/project/[id]', params: { id } });
+        }}
       >
         <Row style={styles.identity}>
           <CategoryTile category={category} />
@@ -70,7 +81,7 @@ export function ProjectCard({ project }: { project: Project }) {
           </SpreadRow>
           <SpreadRow>
             <Text variant="caption" tone="secondary" isTabular style={styles.shrinkable}>
-              {formatRange(snapshot)}
+              {range}
             </Text>
             <Text variant="caption" tone="secondary">
               {date}

@@ -11,10 +11,11 @@ import { useTheme } from '@/hooks/useTheme';
 interface SwipeToDeleteProps {
   /** Asks for the confirmation; the row closes again meanwhile. */
   onDelete: () => void;
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, onSwipingChange, children }: SwipeToDeleteProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -22,7 +23,10 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   return (
     <Swipeable
       ref={swipeableRef}
+      testID="swipe-row"
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+      onSwipeableClose={() => onSwipingChange(false)}
       onSwipeableOpen={() => {
         swipeableRef.current?.close();
         onDelete();

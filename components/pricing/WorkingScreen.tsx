@@ -9,7 +9,7 @@ import { Grid } from '@/components/ui/layout';
 import { MoneyRow } from '@/components/ui/MoneyRow';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
+import { estimateAmountWidth, Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { calculateAllowanceRate, calculateEstimate, RANGE_FACTORS } from '@/domain/estimate';
 import { FINISHES } from '@/domain/types';
@@ -19,9 +19,6 @@ import { getUnitSymbol } from '@/i18n/formatters';
 import { ConversionNotice } from './ConversionNotice';
 import { FactorRows } from './FactorRows';
 
-/** A label-size digit, for sizing a cell to its amount. */
-const CHARACTER_WIDTH = 9.5;
-
 function FinishComparison({ project }: ProjectProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -29,10 +26,10 @@ function FinishComparison({ project }: ProjectProps) {
     const { mid, currency } = calculateEstimate({ ...project, finish });
     return { finish, amount: formatMoney(mid, currency) };
   });
-  const longestLength = Math.max(...cells.map(({ amount }) => amount.length));
+  const amountWidth = Math.max(...cells.map(({ amount }) => estimateAmountWidth(amount, 'label')));
 
   return (
-    <Grid gap="sm" maxColumnCount={3} minCellWidth={longestLength * CHARACTER_WIDTH + SPACING.md}>
+    <Grid gap="sm" maxColumnCount={3} minCellWidth={amountWidth + SPACING.md}>
       {cells.map(({ finish, amount }) => (
         <Card key={finish} accessible isSelected={finish === project.finish} style={styles.cell}>
           <Text variant="caption" tone="secondary">

@@ -5,15 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORY_DRAWINGS } from '@/components/illustrations/drawings';
 import { Illustration } from '@/components/illustrations/Illustration';
 import { FittedAmount } from '@/components/ui/FittedAmount';
-import { Text, type TextProps } from '@/components/ui/Text';
+import { estimateAmountWidth, Text, type TextProps } from '@/components/ui/Text';
 import { BRAND_COLORS, RADIUS, SPACING } from '@/constants/theme';
 import type { Category } from '@/domain/types';
 import { useContentWidth } from '@/hooks/useContentWidth';
 
 export const HERO_PADDING = 20;
 const DRAWING_SIZE = 92;
-/** A display-size character with its share of the separators. */
-const AMOUNT_CHARACTER_WIDTH = 25;
 
 export function HeroText({ isMuted, style, ...props }: TextProps & { isMuted?: boolean }) {
   return <Text {...props} style={[isMuted ? styles.muted : styles.strong, style]} />;
@@ -30,7 +28,8 @@ interface HeroCardProps {
 /** The dark card that opens a screen with its one most important amount. */
 export function HeroCard({ label, amount, caption, category, children }: HeroCardProps) {
   const innerWidth = useContentWidth() - 2 * HERO_PADDING;
-  const hasSpaceForDrawing = amount.length * AMOUNT_CHARACTER_WIDTH + DRAWING_SIZE <= innerWidth;
+  const hasSpaceForDrawing =
+    estimateAmountWidth(amount, 'display') + DRAWING_SIZE - SPACING.sm <= innerWidth;
 
   return (
     <LinearGradient

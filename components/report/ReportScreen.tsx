@@ -6,11 +6,11 @@ import { useStore } from 'zustand';
 
 import { useOpenFeature } from '@/components/access/useOpenFeature';
 import type { ProjectProps } from '@/components/project/ProjectRoute';
-import { Button, IconButton, TextButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/layout';
-import { Header } from '@/components/ui/Header';
+import { Header, HeaderButton } from '@/components/ui/Header';
 import { CONTENT_COLUMN_STYLE, Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useSubmitAction } from '@/components/ui/useAction';
@@ -75,7 +75,7 @@ export function ReportScreen({ project }: ProjectProps) {
           <Header title={t('features.report.title')}>
             {isTrade && (
               <Row gap="xxs">
-                <TextButton
+                <HeaderButton
                   label={t('reportPreview.clientDetails')}
                   onPress={() => openSheet(<ClientDetailsSheet project={project} />)}
                 />

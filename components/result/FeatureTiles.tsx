@@ -15,13 +15,16 @@ import { TouchableCard } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column, Grid, SpreadRow } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
+import { estimateAmountWidth, Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { calculateClientTotals } from '@/domain/markup';
 import { SCHEDULE_TEMPLATES } from '@/domain/referenceData';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useApp';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+
+const TILE_PADDING = 14;
+const MIN_TITLE_WIDTH = 102;
 
 interface FeatureTileProps {
   feature: ProjectFeature;
@@ -68,6 +71,8 @@ export function FeatureTiles({ project }: ProjectProps) {
   const totals = calculateClientTotals(snapshot, markupPct);
   const clientTotal = formatAmount(totals.clientTotal);
   const contingency = `${formatAmount(totals.contingency)} · ${formatPercent(snapshot.contingencyPct / 100)}`;
+  const minTileWidth =
+    2 * TILE_PADDING + Math.max(MIN_TITLE_WIDTH, estimateAmountWidth(clientTotal, 'caption'));
 
   const renderTile = (feature: ProjectFeature, detail: string) => (
     <FeatureTile
@@ -88,7 +93,7 @@ export function FeatureTiles({ project }: ProjectProps) {
           action={{ label: t('access.usePass'), onPress: () => unlockFeature('schedule') }}
         />
       )}
-      <Grid minCellWidth={130}>
+      <Grid minCellWidth={minTileWidth}>
         {renderTile('schedule', t('result.tiles.schedule', { count: itemCount }))}
         {renderTile(
           'contingency',
@@ -107,7 +112,7 @@ export function FeatureTiles({ project }: ProjectProps) {
         </Column>
       )}
       <Notice icon="people" message={t('threeQuotes')} />
-      <Grid minCellWidth={130}>
+      <Grid minCellWidth={minTileWidth}>
         {renderTile(
           'quotes',
           canReadTradeValues && quotes.length > 0
@@ -126,6 +131,6 @@ export function FeatureTiles({ project }: ProjectProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: 14, gap: 10 },
+  tile: { flexGrow: 1, padding: TILE_PADDING, gap: 10 },
   link: { alignItems: 'center', marginVertical: -SPACING.xs },
 });

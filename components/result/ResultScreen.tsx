@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ConversionNotice } from '@/components/pricing/ConversionNotice';
 import { LocalPriceCard } from '@/components/pricing/LocalPriceCard';
 import type { ProjectProps } from '@/components/project/ProjectRoute';
-import { TextButton } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { Deferred } from '@/components/ui/Deferred';
 import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
-import { Header } from '@/components/ui/Header';
+import { Header, HeaderButton } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { calculateLocalRange, isOutsideLocalRange } from '@/domain/priceSource';
 import { isAtypicalSize } from '@/domain/size';
@@ -31,7 +30,7 @@ export function ResultScreen({ project }: ProjectProps) {
     <Screen
       header={
         <Header title={project.name}>
-          <TextButton
+          <HeaderButton
             label={t('result.editInputs')}
             onPress={() =>
               router.navigate({ pathname: '/wizard/country', params: { projectId: project.id } })

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { ProjectProps } from '@/components/project/ProjectRoute';
@@ -19,10 +19,12 @@ const STROKE_WIDTH = 17;
 const CENTER = DIAMETER / 2;
 const ARC_RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * ARC_RADIUS;
+const LEGEND_WIDTH = 190;
 const SLICE_GAP = 3;
 
 export function CostDonut({ project }: ProjectProps) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { tones } = useTheme();
   const { formatPercent } = useFormatters();
   const { formatAmount } = useMoneyFormatter(project);
@@ -58,7 +60,7 @@ export function CostDonut({ project }: ProjectProps) {
           })}
         </Svg>
       </View>
-      <Column gap="sm" style={styles.legend}>
+      <Column gap="sm" style={[styles.legend, { flexBasis: LEGEND_WIDTH * fontScale }]}>
         {slices.map(({ label, color, amount }) => (
           <Row key={label} accessible gap="sm">
             <View style={[styles.swatch, { backgroundColor: color }]} />
@@ -80,6 +82,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg,
   },
-  legend: { flexGrow: 1, flexBasis: 190 },
+  legend: { flexGrow: 1, flexShrink: 1 },
   swatch: { width: 10, height: 10, borderRadius: RADIUS.full },
 });

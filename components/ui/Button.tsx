@@ -43,7 +43,8 @@ export function Button(props: ButtonProps) {
   );
 }
 
-interface TextButtonProps {
+export interface TextButtonProps {
+  maxFontScale?: number;
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -51,7 +52,8 @@ interface TextButtonProps {
   isBusy?: boolean;
 }
 
-export function TextButton({ label, onPress, icon, tone = 'brand', isBusy }: TextButtonProps) {
+export function TextButton(props: TextButtonProps) {
+  const { label, onPress, icon, tone = 'brand', isBusy, maxFontScale = 2 } = props;
   const { tones } = useTheme();
   return (
     <Touchable
@@ -63,7 +65,7 @@ export function TextButton({ label, onPress, icon, tone = 'brand', isBusy }: Tex
     >
       {isBusy && <ActivityIndicator aria-hidden color={tones[tone].text} />}
       {icon && !isBusy && <Icon name={icon} tone={tone} size={18} />}
-      <Text variant="label" tone={tone} style={styles.label}>
+      <Text variant="label" maxFontSizeMultiplier={maxFontScale} tone={tone} style={styles.label}>
         {label}
       </Text>
     </Touchable>

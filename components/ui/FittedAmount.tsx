@@ -1,11 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-import { TEXT_STYLES } from '@/constants/theme';
+import { DIGIT_WIDTH_EM, TEXT_STYLES } from '@/constants/theme';
 
 import { Text, type TextProps } from './Text';
 
-/** A generous mean width of Inter Bold's digits, separators and capitals, in ems. */
-const CHARACTER_WIDTH = 0.62;
 const MAX_FONT_SCALE = 1.2;
 
 interface FittedAmountProps extends TextProps {
@@ -18,7 +16,7 @@ export function FittedAmount({ availableWidth, style, ...props }: FittedAmountPr
   const { fontScale } = useWindowDimensions();
   const fontSize = Math.min(
     TEXT_STYLES.display.fontSize * Math.min(fontScale, MAX_FONT_SCALE),
-    Math.floor(availableWidth / (props.children.length * CHARACTER_WIDTH)),
+    Math.floor(availableWidth / (props.children.length * DIGIT_WIDTH_EM)),
   );
   return (
     <Text

@@ -4,9 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
 
-import { IconButton } from './Button';
+import { IconButton, TextButton, type TextButtonProps } from './Button';
 import { Row } from './layout';
 import { Text } from './Text';
+
+/** The title and its button share one row, so they scale less than the content. */
+const MAX_FONT_SCALE = 1.3;
+
+export function HeaderButton(props: TextButtonProps) {
+  return <TextButton {...props} maxFontScale={MAX_FONT_SCALE} />;
+}
 
 interface HeaderProps {
   title?: string;
@@ -28,7 +35,12 @@ export function Header({ title, exit = 'back', children }: HeaderProps) {
       />
       <View style={styles.title}>
         {title && (
-          <Text role="heading" variant="headline" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

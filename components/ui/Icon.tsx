@@ -12,13 +12,24 @@ interface IconProps {
   size?: number;
   tone?: Tone;
   color?: string;
+  /** Grows with the text that it stands beside. */
+  isInline?: boolean;
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 20, tone, color }: IconProps) {
+export function Icon({ name, size = 20, tone, color, isInline }: IconProps) {
   const { colors, tones } = useTheme();
   const toneColor = tone ? tones[tone].text : colors.secondary;
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? toneColor} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? toneColor}
+      allowFontScaling={isInline === true}
+      maxFontSizeMultiplier={1.7}
+    />
+  );
 }
 
 export function IconTile({ name, tone, size = 36 }: { name: IconName; tone: Tone; size?: number }) {

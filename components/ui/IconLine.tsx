@@ -14,7 +14,7 @@ interface IconLineProps extends TextProps {
 export function IconLine({ icon, iconTone, style, ...textProps }: IconLineProps) {
   return (
     <View style={styles.line}>
-      <Icon name={icon} tone={iconTone} size={textProps.variant === 'caption' ? 16 : 19} />
+      <Icon isInline name={icon} tone={iconTone} size={textProps.variant === 'caption' ? 16 : 19} />
       <Text {...textProps} style={[styles.text, style]} />
     </View>
   );

@@ -29,7 +29,7 @@ export function Notice(props: NoticeProps) {
       role={isAlert ? 'alert' : undefined}
       style={[styles.notice, action && styles.withAction, { backgroundColor: tones[tone].tint }]}
     >
-      <Icon name={icon} tone={tone} />
+      <Icon isInline name={icon} tone={tone} />
       <Column isFlexible gap="xxs">
         {title && (
           <Text variant="label" tone={tone}>

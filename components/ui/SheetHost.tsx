@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { Fragment, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MOTION_DURATION_MS } from '@/constants/theme';
@@ -56,25 +56,26 @@ export function SheetHost({ children }: { children: ReactNode }) {
           {children}
         </View>
         {entries.map(({ id, element, isClosing }) => (
-          <View
-            key={id}
-            collapsable={false}
-            style={StyleSheet.absoluteFill}
-            {...getCoveredProps(id !== topmostId)}
-          >
-            <CurrentSheetContext
-              value={{
-                closeSheet: () => closeSheet(id),
-                isClosing,
-                isTopmost: id === topmostId,
-                availableHeight: layoutHeight ?? windowHeight,
-              }}
+          <Fragment key={id}>
+            <View
+              collapsable={false}
+              style={StyleSheet.absoluteFill}
+              {...getCoveredProps(id !== topmostId)}
             >
-              {element}
-            </CurrentSheetContext>
+              <CurrentSheetContext
+                value={{
+                  closeSheet: () => closeSheet(id),
+                  isClosing,
+                  isTopmost: id === topmostId,
+                  availableHeight: layoutHeight ?? windowHeight,
+                }}
+              >
+                {element}
+              </CurrentSheetContext>
+            </View>
             {/* A second tap on the button that closed the sheet must not act again. */}
             {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-          </View>
+          </Fragment>
         ))}
       </View>
     </OpenSheetContext>

@@ -1,6 +1,7 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { TEXT_STYLES, type Tone } from '@/constants/theme';
+import { DIGIT_WIDTH_EM, TEXT_STYLES, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export type TextVariant = keyof typeof TEXT_STYLES;
@@ -20,6 +21,24 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
+const LONG_WORD_PATTERN = /[^ ]{14,}/;
+/** The width that an amount has in an indented row of a card. */
+const MAX_WORD_WIDTH = 240;
+
+/** For laying out around an amount before it is measured. */
+export function estimateAmountWidth(amount: string, variant: TextVariant): number {
+  return amount.length * DIGIT_WIDTH_EM * TEXT_STYLES[variant].fontSize;
+}
+
+/** Text with a very long amount scales only as far as keeps the amount on one line. */
+function getMaxFontScale(variant: TextVariant, children: ReactNode): number {
+  const maxFontScale = MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;
+  const text = Array.isArray(children) ? children.join('') : children;
+  const longWord = typeof text === 'string' && LONG_WORD_PATTERN.exec(text)?.[0];
+  if (!longWord) return maxFontScale;
+  const wordWidth = estimateAmountWidth(longWord, variant);
+  return Math.max(1, Math.min(maxFontScale, MAX_WORD_WIDTH / wordWidth));
+}
 
 export function Text({
   variant = 'callout',
@@ -33,7 +52,7 @@ export function Text({
   const color = tone === 'secondary' ? colors.secondary : tone ? tones[tone].text : colors.text;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant, props.children)}
       {...props}
       style={[
         styles[variant],

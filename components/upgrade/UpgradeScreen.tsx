@@ -7,7 +7,7 @@ import { AssignPassSheet } from '@/components/access/AssignPassSheet';
 import { Button, TextButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
-import { Header } from '@/components/ui/Header';
+import { Header, HeaderButton } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { PROJECT_LIMITS } from '@/domain/entitlement';
@@ -105,7 +105,7 @@ export function UpgradeScreen() {
     <Screen
       header={
         <Header exit="close">
-          <TextButton
+          <HeaderButton
             label={t('upgrade.restore')}
             isBusy={busyAction === 'restore'}
             onPress={() => startPurchase('restore')}
