@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { PlanNotice } from '@/components/access/PlanNotice';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionTitle } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { NumberField, TextField } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -88,27 +89,29 @@ export function BusinessScreen() {
           {...address.inputProps}
         />
       </Card>
-      <SectionTitle>{t('business.defaultsTitle')}</SectionTitle>
-      <Card>
-        <NumberField
-          label={t('business.markup')}
-          suffix="%"
-          selectTextOnFocus
-          hint={t('business.markupHint', {
-            percent: formatPercent(snapMarkup(markup.value ?? profile.defaultMarkupPct) / 100),
-          })}
-          readOnly={readOnly}
-          {...markup.inputProps}
-        />
-        <TextField
-          isOptional
-          multiline
-          label={t('business.terms')}
-          hint={t('business.termsHint')}
-          readOnly={readOnly}
-          {...terms.inputProps}
-        />
-      </Card>
+      <Deferred>
+        <SectionTitle>{t('business.defaultsTitle')}</SectionTitle>
+        <Card>
+          <NumberField
+            label={t('business.markup')}
+            suffix="%"
+            selectTextOnFocus
+            hint={t('business.markupHint', {
+              percent: formatPercent(snapMarkup(markup.value ?? profile.defaultMarkupPct) / 100),
+            })}
+            readOnly={readOnly}
+            {...markup.inputProps}
+          />
+          <TextField
+            isOptional
+            multiline
+            label={t('business.terms')}
+            hint={t('business.termsHint')}
+            readOnly={readOnly}
+            {...terms.inputProps}
+          />
+        </Card>
+      </Deferred>
     </Screen>
   );
 }

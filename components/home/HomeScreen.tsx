@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,7 @@ import { searchProjects, sortProjects, type ProjectSortOrder } from '@/domain/se
 import type { Project } from '@/domain/types';
 import { useStores } from '@/hooks/useApp';
 import { useOpenSheet } from '@/hooks/useSheet';
+import { useVisibleRowsFirst } from '@/hooks/useVisibleRowsFirst';
 
 import { BrandHeader } from './BrandHeader';
 import { ProjectCard } from './ProjectCard';
@@ -28,6 +29,7 @@ import { useDuplicateRequest } from './useDuplicateRequest';
 import { Welcome } from './Welcome';
 
 const MIN_SEARCHABLE_COUNT = 3;
+const VISIBLE_ROW_COUNT = 4;
 
 function renderProject({ item }: ListRenderItemInfo<Project>) {
   return <ProjectCard project={item} />;
@@ -39,20 +41,25 @@ function ProjectList({ projects }: { projects: ReadonlyMap<string, Project> }) {
   const openSheet = useOpenSheet();
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<ProjectSortOrder>('updated');
-  const deferredQuery = useDeferredValue(query);
   // A save on another screen must not wait for this list, which is mounted beneath it.
   const deferredProjects = useDeferredValue(projects);
-  const sortedProjects = sortProjects(deferredProjects.values(), useDeferredValue(sortOrder));
+  const sortedProjects = useMemo(
+    () => sortProjects(deferredProjects.values(), sortOrder),
+    [deferredProjects, sortOrder],
+  );
+  const matches = useMemo(
+    () => searchProjects(sortedProjects, query, (category) => t(`categories.${category}`)),
+    [sortedProjects, query, t],
+  );
+  const rows = useVisibleRowsFirst(matches, VISIBLE_ROW_COUNT);
 
   return (
     <FlatList
       {...KEYBOARD_SCROLL_PROPS}
-      data={searchProjects(sortedProjects, deferredQuery, (category) =>
-        t(`categories.${category}`),
-      )}
+      data={rows}
       keyExtractor={getIndexKey}
       renderItem={renderProject}
-      initialNumToRender={4}
+      initialNumToRender={VISIBLE_ROW_COUNT}
       maxToRenderPerBatch={2}
       windowSize={3}
       contentContainerStyle={[

@@ -12,6 +12,7 @@ import { useOpenFeature, useUnlockFeature } from '@/components/access/useOpenFea
 import type { ProjectProps } from '@/components/project/ProjectRoute';
 import { TextButton } from '@/components/ui/Button';
 import { TouchableCard } from '@/components/ui/Card';
+import { Deferred } from '@/components/ui/Deferred';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column, Grid, SpreadRow } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
@@ -111,21 +112,23 @@ export function FeatureTiles({ project }: ProjectProps) {
           />
         </Column>
       )}
-      <Notice icon="people" message={t('threeQuotes')} />
-      <Grid minCellWidth={minTileWidth}>
-        {renderTile(
-          'quotes',
-          canReadTradeValues && quotes.length > 0
-            ? t('result.tiles.quoteCount', { count: quotes.length })
-            : t('result.tiles.quotes'),
-        )}
-        {renderTile(
-          'markup',
-          canReadTradeValues && markupPct > 0
-            ? t('result.tiles.clientTotal', { amount: clientTotal })
-            : t('result.tiles.markup'),
-        )}
-      </Grid>
+      <Deferred>
+        <Notice icon="people" message={t('threeQuotes')} />
+        <Grid minCellWidth={minTileWidth}>
+          {renderTile(
+            'quotes',
+            canReadTradeValues && quotes.length > 0
+              ? t('result.tiles.quoteCount', { count: quotes.length })
+              : t('result.tiles.quotes'),
+          )}
+          {renderTile(
+            'markup',
+            canReadTradeValues && markupPct > 0
+              ? t('result.tiles.clientTotal', { amount: clientTotal })
+              : t('result.tiles.markup'),
+          )}
+        </Grid>
+      </Deferred>
     </>
   );
 }

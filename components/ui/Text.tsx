@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { DIGIT_WIDTH_EM, TEXT_STYLES, type Tone } from '@/constants/theme';
+import { DIGIT_WIDTH_EM, TEXT_STYLES, THEMES, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export type TextVariant = keyof typeof TEXT_STYLES;
@@ -48,8 +53,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors, tones } = useTheme();
-  const color = tone === 'secondary' ? colors.secondary : tone ? tones[tone].text : colors.text;
+  const { scheme } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant, props.children)}
@@ -58,12 +62,25 @@ export function Text({
         styles[variant],
         isTabular && styles.tabular,
         isCentered && styles.centered,
-        { color },
+        COLOR_STYLES[scheme][tone ?? 'primary'],
         style,
       ]}
     />
   );
 }
+
+function createColorStyles({ colors, tones }: typeof THEMES.light): Record<string, TextStyle> {
+  return StyleSheet.create({
+    ...Object.fromEntries(Object.entries(tones).map(([tone, { text }]) => [tone, { color: text }])),
+    primary: { color: colors.text },
+    secondary: { color: colors.secondary },
+  });
+}
+
+const COLOR_STYLES = {
+  light: createColorStyles(THEMES.light),
+  dark: createColorStyles(THEMES.dark),
+};
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,

@@ -10,7 +10,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', isFlexible, style, ...props }: StackProps) {
-  return <View {...props} style={[isFlexible && styles.flexible, { gap: SPACING[gap] }, style]} />;
+  return <View {...props} style={[isFlexible && styles.flexible, gapStyles[gap], style]} />;
 }
 
 export function Row({ gap = 'md', style, ...props }: StackProps) {
@@ -39,7 +39,7 @@ export function Grid(props: GridProps) {
     minWidth: Math.min(minCellWidth * fontScale, MAX_CELL_MIN_WIDTH),
   } as const;
   return (
-    <View {...viewProps} style={[styles.grid, { gap: SPACING[gap] }]}>
+    <View {...viewProps} style={[styles.grid, gapStyles[gap]]}>
       {Children.map(
         children,
         (child) => child && <View style={[styles.cell, cellStyle]}>{child}</View>,
@@ -50,6 +50,10 @@ export function Grid(props: GridProps) {
 
 /** Fits inside a card on a 320 pt screen. */
 const MAX_CELL_MIN_WIDTH = 216;
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useStore } from 'zustand';
@@ -14,12 +14,15 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { getMarket, type MarketRecord } from '@/domain/referenceData';
 import { searchMarkets } from '@/domain/search';
+import { useVisibleRowsFirst } from '@/hooks/useVisibleRowsFirst';
 import { getFlagEmoji } from '@/i18n/formatters';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { ChangeWarning } from './ChangeWarning';
 import { useDraftField, useWizard } from './useWizard';
 import { ContinueButton, StepTitle, WizardStep } from './WizardStep';
+
+const VISIBLE_ROW_COUNT = 8;
 
 function CountryRow({ market }: { market: MarketRecord }) {
   const { countryCode, name, currency } = market;
@@ -83,7 +86,9 @@ export function CountryStep() {
   const { t } = useTranslation();
   const { draftStore } = useWizard();
   const [query, setQuery] = useState('');
-  const markets = listMarkets(useDeferredValue(query), draftStore.getInitialState().countryCode);
+  const pinnedCode = draftStore.getInitialState().countryCode;
+  const matches = useMemo(() => listMarkets(query, pinnedCode), [query, pinnedCode]);
+  const markets = useVisibleRowsFirst(matches, VISIBLE_ROW_COUNT);
 
   return (
     <WizardStep step="country" isScrollable={false} footer={<CountryFooter />}>
@@ -92,7 +97,7 @@ export function CountryStep() {
         data={markets}
         keyExtractor={getIndexKey}
         renderItem={renderCountry}
-        initialNumToRender={9}
+        initialNumToRender={VISIBLE_ROW_COUNT}
         maxToRenderPerBatch={6}
         windowSize={3}
         contentContainerStyle={[CONTENT_COLUMN_STYLE, styles.list]}
