@@ -17,10 +17,7 @@ import { buildMaterialGuide, PREVIEW_ROW_COUNT, type MaterialRow } from '@/domai
 import { getMarket } from '@/domain/referenceData';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useApp';
-import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { getUnitSymbol } from '@/i18n/formatters';
-
-const FIRST_RENDER_ROW_COUNT = 6;
 
 function MaterialItem({ project, row }: ProjectProps & { row: MaterialRow }) {
   const { t } = useTranslation();
@@ -57,9 +54,6 @@ export function MaterialsScreen({ project }: ProjectProps) {
   const { canViewDetails } = useAccess(project.id);
   const rows = buildMaterialGuide(project);
   const unlockedRows = canViewDetails ? rows : rows.slice(0, PREVIEW_ROW_COUNT);
-  const visibleRows = useIsFirstRender()
-    ? unlockedRows.slice(0, FIRST_RENDER_ROW_COUNT)
-    : unlockedRows;
 
   return (
     <Screen header={<Header title={t('features.materials.title')} />}>
@@ -75,8 +69,8 @@ export function MaterialsScreen({ project }: ProjectProps) {
           </Text>
         </Column>
       </Row>
-      <GroupedCard>
-        {visibleRows.map((row) => (
+      <GroupedCard initialRowCount={6}>
+        {unlockedRows.map((row) => (
           <MaterialItem key={row.id} project={project} row={row} />
         ))}
       </GroupedCard>

@@ -15,13 +15,10 @@ import { calculateContingency } from '@/domain/estimate';
 import { buildProjectSchedule, type ScheduleItem } from '@/domain/schedule';
 import { COST_COMPONENTS } from '@/domain/types';
 import { useFormatters } from '@/hooks/useApp';
-import { useIsFirstRender } from '@/hooks/useIsFirstRender';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useTheme } from '@/hooks/useTheme';
 
 import { CostDonut } from './CostDonut';
-
-const FIRST_RENDER_ROW_COUNT = 4;
 
 interface ScheduleRowProps {
   item: ScheduleItem;
@@ -61,8 +58,6 @@ export function ScheduleScreen({ project }: ProjectProps) {
   const { formatPercent } = useFormatters();
   const { formatAmount } = useMoneyFormatter(project);
   const { snapshot } = project;
-  const items = buildProjectSchedule(project);
-  const visibleItems = useIsFirstRender() ? items.slice(0, FIRST_RENDER_ROW_COUNT) : items;
 
   return (
     <Screen
@@ -87,8 +82,8 @@ export function ScheduleScreen({ project }: ProjectProps) {
       }
     >
       <CostDonut project={project} />
-      <GroupedCard>
-        {visibleItems.map((item) => (
+      <GroupedCard initialRowCount={4}>
+        {buildProjectSchedule(project).map((item) => (
           <ScheduleRow key={item.id} item={item} formatAmount={formatAmount} />
         ))}
       </GroupedCard>

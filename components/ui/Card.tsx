@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Deferred } from './Deferred';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -28,15 +29,21 @@ export function TouchableCard(props: TouchableProps & { isSelected?: boolean }) 
   return <Touchable {...touchableProps} style={[useCardStyle(isSelected), selectedStyle, style]} />;
 }
 
+interface GroupedCardProps extends ViewProps {
+  /** For a long card: the rows after this many are rendered after the first frame. */
+  initialRowCount?: number;
+}
+
 /** A card of rows with a line between them. */
-export function GroupedCard({ children, ...props }: ViewProps) {
+export function GroupedCard({ initialRowCount = Infinity, children, ...props }: GroupedCardProps) {
   const { colors } = useTheme();
   const lineStyle = { borderTopWidth: 1, borderTopColor: colors.line };
   return (
     <Card {...props} style={styles.grouped}>
-      {Children.map(Children.toArray(children), (child, index) => (
-        <View style={index > 0 && lineStyle}>{child}</View>
-      ))}
+      {Children.map(Children.toArray(children), (child, index) => {
+        const row = <View style={index > 0 && lineStyle}>{child}</View>;
+        return index < initialRowCount ? row : <Deferred>{row}</Deferred>;
+      })}
     </Card>
   );
 }

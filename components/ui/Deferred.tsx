@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-import { useIsFirstRender } from '@/hooks/useIsFirstRender';
-
-/** Renders content that starts below the fold just after the screen's first frame. */
+/**
+ * Renders its children in a later, interruptible render, so that what is around them shows first.
+ * Unlike `useDeferredValue`, it also works inside content that was itself deferred.
+ */
 export function Deferred({ children }: { children: ReactNode }) {
-  return useIsFirstRender() ? null : children;
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => startTransition(() => setIsReady(true)), []);
+  return isReady ? children : null;
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { Deferred } from './Deferred';
 import { ScrollArea } from './ScrollArea';
 
 interface ScreenProps {
@@ -29,13 +30,16 @@ export function Screen(props: ScreenProps) {
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       <View style={[styles.fill, sideInsets]}>
         {header && <View style={[styles.column, styles.header]}>{header}</View>}
-        {isScrollable ? (
-          <ScrollArea contentContainerStyle={[styles.column, styles.content, { paddingBottom }]}>
-            {children}
-          </ScrollArea>
-        ) : (
-          children
-        )}
+        {/* The header and footer commit first, so the transition starts while the content renders. */}
+        <Deferred>
+          {isScrollable ? (
+            <ScrollArea contentContainerStyle={[styles.column, styles.content, { paddingBottom }]}>
+              {children}
+            </ScrollArea>
+          ) : (
+            children
+          )}
+        </Deferred>
       </View>
       {footer && (
         <View
