@@ -137,6 +137,19 @@ const WIZARD_SCENARIOS: Record<string, Scenario> = {
 
 const ESTIMATE_SCENARIOS: Record<string, Scenario> = {
   'result-free': { url: EXTENSION, seed: free },
+  'result-newer-data': {
+    url: EXTENSION,
+    seed: {
+      projects: [
+        {
+          ...extension,
+          clientName: 'The householder',
+          siteAddress: '1 Example Street',
+          snapshot: { ...kitchen.snapshot, dataVersion: 0 },
+        },
+      ],
+    },
+  },
   'result-trade-long': { url: VILLA, seed: trade },
   'result-fallback': { url: '/project/sample-bathroom', seed: trade },
   'result-above-local': { url: '/project/sample-roof', seed: trade },
@@ -160,6 +173,11 @@ const ESTIMATE_SCENARIOS: Record<string, Scenario> = {
   'schedule-long': { url: `${VILLA}/schedule`, seed: trade },
   'schedule-locked': { url: `${EXTENSION}/schedule`, seed: free },
   contingency: { url: `${EXTENSION}/contingency`, seed: pass },
+  'report-quote-request': {
+    url: `${EXTENSION}/report`,
+    seed: pass,
+    act: (page) => chooseOption(page, 'Quote request'),
+  },
   'report-pass': { url: `${EXTENSION}/report`, seed: pass },
 };
 

@@ -193,7 +193,7 @@ describe('the project pass', () => {
     await pressButton('Use your pass on this project');
     await pressButton('Back');
 
-    expect(getButton(/Active project$/)).toHaveAccessibleName(/^Project 2,/);
+    expect(getButton(/Active project/)).toHaveAccessibleName(/^Project 2,/);
   });
 
   it('stays owned when its project is deleted', async () => {
