@@ -17,7 +17,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { IconLine } from './IconLine';
 import { Column, SpreadRow } from './layout';
 import { FocusedFieldContext } from './ScrollArea';
-import { Text, type TextVariant } from './Text';
+import { Text } from './Text';
 
 export function ErrorText({ message }: { message: string }) {
   useAnnouncement(message);
@@ -82,13 +82,14 @@ export interface TextFieldProps
   label: string;
   isLabelHidden?: boolean;
   suffix?: string;
-  suffixVariant?: TextVariant;
+  /** Rendered inside the outline, after the input. */
+  children?: ReactNode;
   /** The field takes the focus each time this increases. */
   focusRequestCount?: number;
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, isLabelHidden, isOptional, hint, error, suffix, suffixVariant, ...rest } = props;
+  const { label, isLabelHidden, isOptional, hint, error, suffix, children, ...rest } = props;
   const { focusRequestCount, onBlur, style, ...inputProps } = rest;
   const { colors } = useTheme();
   const setFocusedField = use(FocusedFieldContext);
@@ -140,10 +141,11 @@ export function TextField(props: TextFieldProps) {
           ]}
         />
         {suffix && (
-          <Text aria-hidden variant={suffixVariant} tone="secondary" style={styles.suffix}>
+          <Text aria-hidden tone="secondary" style={styles.suffix}>
             {suffix}
           </Text>
         )}
+        {children}
       </FieldFrame>
     </View>
   );

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/Card';
-import { NumberField } from '@/components/ui/Field';
 import { Grid } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { FONTS, RADIUS, SPACING, TEXT_STYLES } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { CATEGORY_GUIDES, getCategoryText } from '@/domain/referenceData';
 import { convertSize, getMarketUnit, isAtypicalSize } from '@/domain/size';
 import { SIZE_UNITS, type Category } from '@/domain/types';
@@ -18,6 +17,7 @@ import { getUnitSymbol } from '@/i18n/formatters';
 import { playSelectionHaptic } from '@/services/haptics';
 
 import { MeasurementCard } from './MeasurementCard';
+import { SizeField } from './SizeField';
 import { useDraftField, useSizeResult, useWizard } from './useWizard';
 import { ContinueButton, StepTitle, WizardStep } from './WizardStep';
 
@@ -93,17 +93,12 @@ function SizeForm({ category, countryCode }: { category: Category; countryCode: 
           onChange={draftStore.setUnit}
         />
       )}
-      <NumberField
-        isLabelHidden
+      <SizeField
         label={t('wizard.size.label', { unit: getUnitSymbol(unit) })}
-        placeholder="0"
-        suffix={getUnitSymbol(unit)}
-        suffixVariant="heading"
+        unitSymbol={getUnitSymbol(unit)}
         value={sizeText}
         onChangeText={(text) => draftStore.setState({ sizeText: text })}
         hint={size.value === undefined ? t('wizard.size.hint') : describeSize(size.value)}
-        maxFontSizeMultiplier={1.2}
-        style={styles.input}
         {...size.errorProps}
       />
       <SizePresets category={category} size={size.value} />
@@ -123,13 +118,6 @@ export function SizeStep() {
 }
 
 const styles = StyleSheet.create({
-  input: {
-    minHeight: 92,
-    paddingLeft: 52,
-    textAlign: 'center',
-    fontFamily: FONTS.bold,
-    fontSize: TEXT_STYLES.display.fontSize,
-  },
   preset: {
     alignItems: 'center',
     gap: 0,
