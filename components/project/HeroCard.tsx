@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CATEGORY_DRAWINGS } from '@/components/illustrations/drawings';
 import { Illustration } from '@/components/illustrations/Illustration';
@@ -28,8 +28,9 @@ interface HeroCardProps {
 /** The dark card that opens a screen with its one most important amount. */
 export function HeroCard({ label, amount, caption, category, children }: HeroCardProps) {
   const innerWidth = useContentWidth() - 2 * HERO_PADDING;
+  const { fontScale } = useWindowDimensions();
   const hasSpaceForDrawing =
-    estimateAmountWidth(amount, 'display') + DRAWING_SIZE - SPACING.sm <= innerWidth;
+    estimateAmountWidth(amount, 'display') * fontScale + DRAWING_SIZE - SPACING.sm <= innerWidth;
 
   return (
     <LinearGradient

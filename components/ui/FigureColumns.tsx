@@ -28,6 +28,6 @@ export function FigureColumns({ figures, valueVariant = 'caption' }: FigureColum
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  column: { minWidth: '30%', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, columnGap: SPACING.md },
+  column: { minWidth: '29%', maxWidth: '100%' },
 });

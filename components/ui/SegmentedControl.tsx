@@ -54,7 +54,8 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: SPACING.xxs, borderRadius: RADIUS.md },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     padding: SPACING.xs,
     borderRadius: RADIUS.md - SPACING.xxs,

@@ -58,7 +58,7 @@ export const report = {
   },
   materials: {
     title: 'Material guide',
-    intro: 'The main materials only. Their cost is already in the schedule of works.',
+    intro: 'The main materials only. They are not an extra cost.',
     material: 'Material',
     unit: 'Unit',
     quantityPerSizeUnit: 'Quantity per {{unit}}',

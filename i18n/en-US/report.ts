@@ -2,7 +2,6 @@ export const report = {
   languageTag: 'en-US',
   details: { site: 'Job site' },
   schedule: { title: 'Schedule of work' },
-  materials: { intro: 'The main materials only. Their cost is already in the schedule of work.' },
   advice: {
     sameSchedule:
       'Give each contractor the same schedule, so that you can compare them line by line.',
