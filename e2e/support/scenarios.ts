@@ -178,7 +178,11 @@ const ESTIMATE_SCENARIOS: Record<string, Scenario> = {
     seed: pass,
     act: (page) => chooseOption(page, 'Quote request'),
   },
-  'report-pass': { url: `${EXTENSION}/report`, seed: pass },
+  'report-pass': {
+    url: `${EXTENSION}/report`,
+    seed: { ...pass, projects: [{ ...extension, markupPct: 0 }] },
+  },
+  'report-pass-with-markup': { url: `${EXTENSION}/report`, seed: pass },
 };
 
 const UPGRADE_SCENARIOS: Record<string, Scenario> = {
