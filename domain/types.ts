@@ -103,3 +103,10 @@ export interface Entitlement {
   /** `null` until the app store first answers. */
   lastVerifiedAt: string | null;
 }
+
+/** A report's paper, in points. */
+export interface PageLayout {
+  width: number;
+  height: number;
+  margin: number;
+}

@@ -1,8 +1,10 @@
+import type { PageLayout } from '@/domain/types';
+
 import { html, type Html, type HtmlContent } from './html';
 import { BASE_STYLES } from './styles/base';
 import { buildPageStyles } from './styles/page';
 import { TABLE_STYLES } from './styles/table';
-import type { ReportContext, ReportPage } from './types';
+import type { ReportContext } from './types';
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 /** Longer formatted amounts do not fit three abreast on a phone. */
@@ -10,7 +12,7 @@ const MAX_SHORT_AMOUNT_LENGTH = 10;
 
 export function renderDocument(
   { project, title, isOwnCopy, date, t, formatters, formatAmount }: ReportContext,
-  { body, styles, page }: { body: HtmlContent; styles: string; page: ReportPage },
+  { body, styles, page }: { body: HtmlContent; styles: string; page: PageLayout },
 ): Html {
   const footerText = [title, formatters.formatDate(date), isOwnCopy && t('report.ownCopy.label')]
     .filter(Boolean)

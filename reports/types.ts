@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { BusinessDetails, Project } from '@/domain/types';
+import type { BusinessDetails, PageLayout, Project } from '@/domain/types';
 import type { Formatters } from '@/i18n/formatters';
 
 export type ReportKind = 'project' | 'client' | 'quoteRequest';
@@ -25,15 +25,8 @@ export interface ReportContext extends ReportRequest {
   formatAmount(amount: number): string;
 }
 
-/** Dimensions in points. */
-export interface ReportPage {
-  width: number;
-  height: number;
-  margin: number;
-}
-
 export interface Report {
   html: string;
   fileName: string;
-  page: ReportPage;
+  page: PageLayout;
 }

@@ -1,6 +1,7 @@
 import type { HostInstance } from 'react-native';
 
 import type { CropRegion, ImageSize } from '@/domain/logo';
+import type { PageLayout } from '@/domain/types';
 
 import type { Billing } from './billing';
 
@@ -16,13 +17,6 @@ export interface DeviceLocale {
   languageTag: string;
   regionCode: string | null;
   decimalSeparator: string;
-}
-
-/** Page dimensions in points. The HTML sets its own margins with `@page`. */
-export interface PageLayout {
-  width: number;
-  height: number;
-  margin: number;
 }
 
 export interface PdfExporter {

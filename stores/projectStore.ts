@@ -54,9 +54,10 @@ export function createProjectStore(context: StoreContext, getDefaultMarkup: () =
 
   function insertProject(buildProject: (id: string, timestamp: string) => Project) {
     return runExclusive(async () => {
-      if (!getCurrentAccess(null).canCreateProject) throw new ActionError('projectLimit');
+      const { canCreateProject, tradeTools } = getCurrentAccess(null);
+      if (!canCreateProject) throw new ActionError('projectLimit');
       const project = buildProject(randomUUID(), new Date().toISOString());
-      const canSetMarkup = getCurrentAccess(null).tradeTools === 'editable';
+      const canSetMarkup = tradeTools === 'editable';
       await commitProjects([canSetMarkup ? project : { ...project, markupPct: 0 }]);
       return project.id;
     });

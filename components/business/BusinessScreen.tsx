@@ -41,8 +41,8 @@ export function BusinessScreen() {
   const { submit, isBusy } = useSubmitAction(async () => {
     const values = submitFields(fields);
     if (!values) return;
-    const { markup: markupPct, ...details } = values;
-    await businessStore.saveDetails({ ...details, defaultMarkupPct: snapMarkup(markupPct) });
+    const { markup: defaultMarkupPct, ...details } = values;
+    await businessStore.saveDetails({ ...details, defaultMarkupPct });
     playSuccessHaptic();
     showToast(t('business.saved'));
     leaveScreen(goBack);

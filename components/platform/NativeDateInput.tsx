@@ -1,9 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
 import type { DateInputProps } from '@/contexts/platformComponents';
+import { CALENDAR_DATE_FORMAT } from '@/domain/schemas';
 
 /** dayjs parses `YYYY-MM-DD` in local time, as the pickers display it; `new Date` would use UTC. */
 function createPickerProps({ value, maximumDate, onChange }: DateInputProps) {
@@ -11,7 +14,8 @@ function createPickerProps({ value, maximumDate, onChange }: DateInputProps) {
     mode: 'date' as const,
     value: dayjs(value).toDate(),
     maximumDate: dayjs(maximumDate).endOf('day').toDate(),
-    onValueChange: (_event: unknown, date: Date) => onChange(dayjs(date).format('YYYY-MM-DD')),
+    onValueChange: (_event: unknown, date: Date) =>
+      onChange(dayjs(date).format(CALENDAR_DATE_FORMAT)),
   };
 }
 
@@ -29,15 +33,14 @@ function IosDateInput(props: DateInputProps) {
 
 function AndroidDateInput(props: DateInputProps) {
   return (
-    <Pressable
-      accessibilityRole="button"
+    <Touchable
       accessibilityLabel={props.accessibilityLabel}
       accessibilityValue={{ text: props.displayText }}
       onPress={() => DateTimePickerAndroid.open(createPickerProps(props))}
-      style={({ pressed }) => [styles.field, pressed && styles.pressed]}
+      style={styles.field}
     >
       <Text variant="body">{props.displayText}</Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -49,7 +52,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 16,
+    paddingHorizontal: SPACING.lg,
   },
-  pressed: { opacity: 0.6 },
 });

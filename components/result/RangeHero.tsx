@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { HERO_PADDING, HeroCard, HeroText } from '@/components/project/HeroCard';
@@ -39,6 +39,19 @@ function RangeBar() {
   );
 }
 
+function RangeBound({ label, amount, style }: ViewProps & { label: string; amount: string }) {
+  return (
+    <View style={style}>
+      <HeroText isMuted variant="caption">
+        {label}
+      </HeroText>
+      <HeroText variant="label" isTabular>
+        {amount}
+      </HeroText>
+    </View>
+  );
+}
+
 export function RangeHero({ project }: ProjectProps) {
   const { t } = useTranslation();
   const { formatSize } = useFormatters();
@@ -67,22 +80,8 @@ export function RangeHero({ project }: ProjectProps) {
       >
         <RangeBar />
         <SpreadRow>
-          <View>
-            <HeroText isMuted variant="caption">
-              {t('result.low')}
-            </HeroText>
-            <HeroText variant="label" isTabular>
-              {low}
-            </HeroText>
-          </View>
-          <View style={styles.high}>
-            <HeroText isMuted variant="caption">
-              {t('result.high')}
-            </HeroText>
-            <HeroText variant="label" isTabular>
-              {high}
-            </HeroText>
-          </View>
+          <RangeBound label={t('result.low')} amount={low} />
+          <RangeBound label={t('result.high')} amount={high} style={styles.high} />
         </SpreadRow>
       </Column>
     </HeroCard>

@@ -1,4 +1,4 @@
-import { calculateClientTotals } from '@/domain/markup';
+import { calculateBudget, calculateContingency } from '@/domain/estimate';
 import { buildProjectSchedule } from '@/domain/schedule';
 import { COST_COMPONENTS, type CostSplit } from '@/domain/types';
 
@@ -9,7 +9,8 @@ import type { ReportContext } from '../types';
 
 export function renderCostSchedule({ project, t, formatters, formatAmount }: ReportContext): Html {
   const { snapshot } = project;
-  const { contingency, cost } = calculateClientTotals(snapshot, project.markupPct);
+  const contingency = calculateContingency(snapshot);
+  const budget = calculateBudget(snapshot);
   const formatValues = (split: CostSplit | null, total: number) => [
     ...COST_COMPONENTS.map((component) => split && formatAmount(split[component])),
     formatAmount(total),
@@ -43,7 +44,11 @@ export function renderCostSchedule({ project, t, formatters, formatAmount }: Rep
           }),
           values: formatValues(null, contingency),
         },
-        { title: t('report.summary.total'), values: formatValues(null, cost), className: 'total' },
+        {
+          title: t('report.summary.total'),
+          values: formatValues(null, budget),
+          className: 'total',
+        },
       ],
     }),
   );

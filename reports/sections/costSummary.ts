@@ -1,5 +1,9 @@
-import { calculateAllowanceRate, isStructuralCategory } from '@/domain/estimate';
-import { calculateClientTotals } from '@/domain/markup';
+import {
+  calculateAllowanceRate,
+  calculateBudget,
+  calculateContingency,
+  isStructuralCategory,
+} from '@/domain/estimate';
 import { COST_COMPONENTS } from '@/domain/types';
 
 import { renderDefinition, renderNote, renderSection } from '../elements';
@@ -8,7 +12,8 @@ import type { ReportContext } from '../types';
 
 export function renderCostSummary({ project, t, formatters, formatAmount }: ReportContext): Html {
   const { snapshot } = project;
-  const { contingency, cost } = calculateClientTotals(snapshot, project.markupPct);
+  const contingency = calculateContingency(snapshot);
+  const budget = calculateBudget(snapshot);
   const allowanceLabel = t('report.summary.allowances', {
     percent: formatters.formatPercent(calculateAllowanceRate(project)),
   });
@@ -28,7 +33,7 @@ export function renderCostSummary({ project, t, formatters, formatAmount }: Repo
         renderDefinition(allowanceLabel, formatAmount(snapshot.allowances), 'included')
       }
       ${renderDefinition(contingencyLabel, formatAmount(contingency))}
-      ${renderDefinition(t('report.summary.total'), formatAmount(cost), 'total')}
+      ${renderDefinition(t('report.summary.total'), formatAmount(budget), 'total')}
     </dl>`,
     renderNote(t(`report.summary.${reasonKey}`)),
   ]);
